@@ -1,0 +1,5 @@
+import type { IdentityVerifiers } from "../src/identity/verifier.ts";
+
+export function createFakeIdentityVerifiers(): IdentityVerifiers {
+  return {};
+}

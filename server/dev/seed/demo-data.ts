@@ -1,0 +1,3 @@
+import type { DevServer } from "../dev-server.ts";
+
+export async function seedDemoData(_server: DevServer): Promise<void> {}

@@ -1,0 +1,16 @@
+-- One row per roster and competition. A roster without a row has a pending waiver.
+CREATE TABLE waivers (
+  id TEXT PRIMARY KEY,
+  userId TEXT NOT NULL REFERENCES users (id),
+  competitionId TEXT NOT NULL REFERENCES competitions (id),
+  performerIds TEXT NOT NULL,
+  state TEXT NOT NULL CHECK (state IN ('sent', 'signed')),
+  text TEXT,
+  signerEmail TEXT,
+  tokenHash TEXT UNIQUE,
+  mailId TEXT REFERENCES mail_outbox (id),
+  signedName TEXT,
+  signatureImageId TEXT REFERENCES files (id),
+  signedAt TEXT,
+  UNIQUE (userId, competitionId, performerIds)
+) STRICT;

@@ -1,0 +1,47 @@
+import { once } from "node:events";
+import { createServer, type RequestListener, type Server } from "node:http";
+import type { Context } from "../context.ts";
+
+/** Entries open at a fixed minute, so thousands of connections can arrive at once. */
+const CONNECTION_BACKLOG = 4096;
+/** A 50 MB upload on theatre Wi-Fi takes longer than Node's default of 5 minutes. */
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
+const SHUTDOWN_GRACE_MS = 10_000;
+
+export async function startServer(
+  listener: RequestListener,
+  context: Context,
+  host?: string,
+): Promise<Server> {
+  const httpServer = createServer(
+    { requestTimeout: REQUEST_TIMEOUT_MS },
+    listener,
+  );
+  context.realtime.attach(httpServer);
+  httpServer.listen({
+    port: context.config.port,
+    host,
+    backlog: CONNECTION_BACKLOG,
+  });
+  await once(httpServer, "listening");
+  return httpServer;
+}
+
+/** Lets requests in progress and running jobs finish, then closes the mailer and the database. */
+export async function stopServer(
+  httpServer: Server,
+  context: Context,
+): Promise<void> {
+  const graceTimer = setTimeout(
+    () => httpServer.closeAllConnections(),
+    SHUTDOWN_GRACE_MS,
+  );
+  // A keep-alive connection becomes idle, and so closable, only once its response ends.
+  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 50);
+  await context.realtime.close();
+  clearTimeout(graceTimer);
+  clearInterval(idleTimer);
+  await context.jobRunner.stop();
+  context.mailer.close();
+  context.database.connection.close();
+}

@@ -1,0 +1,96 @@
+import express, {
+  type Request,
+  type RequestHandler,
+  type Router,
+} from "express";
+import { z } from "zod";
+import type { Context } from "../context.ts";
+import { ApiError, parseInput } from "./errors.ts";
+import { SerializedJson } from "./response-cache.ts";
+import {
+  getSuccessStatus,
+  type CallerBySecurity,
+  type Route,
+  type Security,
+} from "./route.ts";
+
+/** Each function resolves a bearer token to its caller, or returns undefined to refuse it. */
+export type Authenticators = {
+  [Scheme in Exclude<Security, "public">]: (
+    context: Context,
+    token: string,
+  ) => CallerBySecurity[Scheme] | undefined;
+};
+
+const parseJsonBody = express.json({ limit: "1mb" });
+const parseBulkJsonBody = express.json({ limit: "30mb" });
+
+export function createRouter(
+  context: Context,
+  routes: Route[],
+  authenticators: Authenticators,
+): Router {
+  const router = express.Router();
+  for (const route of routes) {
+    const handlers: RequestHandler[] = [];
+    // Authentication comes first, so that no anonymous caller can make the server read a bulk body.
+    if (route.security !== "public") {
+      handlers.push(
+        createAuthenticationHandler(context, route.security, authenticators),
+      );
+    }
+    if (route.body)
+      handlers.push(route.isBulkWrite ? parseBulkJsonBody : parseJsonBody);
+    handlers.push(...(route.createMiddleware?.(context) ?? []));
+    router[route.method](
+      route.path,
+      ...handlers,
+      createRouteHandler(context, route),
+    );
+  }
+  return router;
+}
+
+function getBearerToken(request: Request): string | undefined {
+  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
+}
+
+function createAuthenticationHandler(
+  context: Context,
+  security: keyof Authenticators,
+  authenticators: Authenticators,
+): RequestHandler {
+  return (request, response, next) => {
+    const token = getBearerToken(request);
+    const caller = token && authenticators[security](context, token);
+    if (!caller) {
+      response.set("WWW-Authenticate", "Bearer");
+      throw new ApiError(
+        "unauthenticated",
+        `Authorization must hold a valid ${security} bearer token`,
+      );
+    }
+    response.locals.caller = caller;
+    response.set("Cache-Control", "no-store");
+    next();
+  };
+}
+
+function createRouteHandler(context: Context, route: Route): RequestHandler {
+  return async (request, response) => {
+    response.status(getSuccessStatus(route));
+    const result = await route.handler(context, {
+      ...response.locals.caller,
+      params: route.params && parseInput(route.params, request.params),
+      query: route.query && parseInput(route.query, request.query),
+      headers: route.headers && parseInput(route.headers, request.headers),
+      body: route.body && parseInput(route.body, request.body ?? {}),
+      request,
+      response,
+    });
+    if (result instanceof SerializedJson) result.send(request, response);
+    else if (route.response instanceof z.ZodType)
+      response.json(route.response.parse(result));
+    else if (!route.response) response.end();
+  };
+}

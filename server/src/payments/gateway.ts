@@ -1,0 +1,5 @@
+import type { PaymentMethod } from "../http/fields.ts";
+
+export interface PaymentGateway {
+  supportedMethods: readonly PaymentMethod[];
+}

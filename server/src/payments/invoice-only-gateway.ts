@@ -1,0 +1,5 @@
+import type { PaymentGateway } from "./gateway.ts";
+
+export const invoiceOnlyGateway: PaymentGateway = {
+  supportedMethods: ["invoice"],
+};

@@ -1,0 +1,3 @@
+import type { Job } from "../context.ts";
+
+export const jobs: Job[] = [];
