@@ -14,3 +14,4 @@ CREATE TABLE waivers (
   signedAt TEXT,
   UNIQUE (userId, competitionId, performerIds)
 ) STRICT;
+CREATE INDEX waivers_by_signature ON waivers (signatureImageId) WHERE signatureImageId IS NOT NULL;
