@@ -1,3 +1,4 @@
 import type { Job } from "../context.ts";
+import { broadcastJob } from "./service.ts";
 
-export const jobs: Job[] = [];
+export const jobs: Job[] = [broadcastJob];

@@ -1,3 +1,5 @@
 import type { Route } from "../http/route.ts";
+import { messageRoutes } from "./message-routes.ts";
+import { preferenceRoutes } from "./preference-routes.ts";
 
-export const routes: Route[] = [];
+export const routes: Route[] = [...messageRoutes, ...preferenceRoutes];
