@@ -14,14 +14,49 @@ CREATE TABLE sessions (
   id TEXT PRIMARY KEY,
   userId TEXT NOT NULL REFERENCES users (id),
   tokenHash TEXT NOT NULL UNIQUE,
-  createdAt TEXT NOT NULL,
-  expiresAt TEXT NOT NULL
+  renewedAt TEXT NOT NULL,
+  -- Use moves expiresAt forward, but never past absoluteExpiresAt.
+  expiresAt TEXT NOT NULL,
+  absoluteExpiresAt TEXT NOT NULL
 ) STRICT;
 CREATE INDEX sessions_by_user ON sessions (userId);
+CREATE INDEX sessions_by_expiry ON sessions (expiresAt);
 
 CREATE TABLE email_codes (
   email TEXT PRIMARY KEY,
   codeHash TEXT NOT NULL,
   attemptCount INTEGER NOT NULL DEFAULT 0,
+  expiresAt TEXT NOT NULL
+) STRICT;
+
+CREATE TABLE identities (
+  provider TEXT NOT NULL CHECK (provider IN ('apple', 'google', 'facebook')),
+  subject TEXT NOT NULL,
+  userId TEXT NOT NULL REFERENCES users (id),
+  -- Kept only to revoke it when the account is deleted.
+  refreshToken TEXT,
+  PRIMARY KEY (provider, subject)
+) STRICT, WITHOUT ROWID;
+CREATE INDEX identities_by_user ON identities (userId);
+
+CREATE TABLE identity_nonces (
+  nonceHash TEXT PRIMARY KEY,
+  expiresAt TEXT NOT NULL
+) STRICT, WITHOUT ROWID;
+
+-- A verified identity that joins an account once its owner proves an address with a code.
+CREATE TABLE pending_identities (
+  linkTokenHash TEXT PRIMARY KEY,
+  provider TEXT NOT NULL,
+  subject TEXT NOT NULL,
+  displayName TEXT,
+  refreshToken TEXT,
+  expiresAt TEXT NOT NULL
+) STRICT;
+
+-- Refresh tokens of deleted accounts, until the provider confirms their revocation.
+CREATE TABLE pending_revocations (
+  refreshToken TEXT PRIMARY KEY,
+  provider TEXT NOT NULL,
   expiresAt TEXT NOT NULL
 ) STRICT;

@@ -4,6 +4,7 @@ import { systemClock } from "./clock.ts";
 import { parseConfig } from "./config.ts";
 import { openDatabase } from "./database/database.ts";
 import { startServer, stopServer } from "./http/lifecycle.ts";
+import { createIdentityVerifiers } from "./identity/providers.ts";
 import { createSmtpMailer } from "./mail/mailer.ts";
 import { invoiceOnlyGateway } from "./payments/invoice-only-gateway.ts";
 
@@ -16,7 +17,7 @@ const { app, context } = createApp({
   clock: systemClock,
   mailer: createSmtpMailer(config.smtpUrl, config.mailFrom),
   paymentGateway: invoiceOnlyGateway,
-  identityVerifiers: {},
+  identityVerifiers: createIdentityVerifiers(config, systemClock),
 });
 
 const httpServer = await startServer(app, context);

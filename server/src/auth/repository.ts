@@ -7,6 +7,14 @@ const SELECT_USERS = `
     passwordHash IS NOT NULL AS hasPassword
   FROM users WHERE deletedAt IS NULL`;
 
+const EXPIRING_TABLES = [
+  "sessions",
+  "email_codes",
+  "identity_nonces",
+  "pending_identities",
+  "pending_revocations",
+];
+
 function toUser(row: Row<User> | undefined): User | undefined {
   return row && { ...row, hasPassword: row.hasPassword === 1 };
 }
@@ -41,19 +49,56 @@ export function updateUser(database: Database, user: User): void {
   );
 }
 
+/** The replacement address is unique, and `.invalid` is reserved, so it can receive no mail. */
+export function anonymiseUser(
+  database: Database,
+  id: string,
+  deletedAt: string,
+): void {
+  database.run(
+    `UPDATE users SET email = id || '@deleted.invalid', displayName = '', passwordHash = NULL,
+       deletedAt = :deletedAt
+     WHERE id = :id`,
+    { id, deletedAt },
+  );
+}
+
+export function findPasswordHash(
+  database: Database,
+  email: string,
+): string | null {
+  const row = database.get<{ passwordHash: string | null }>(
+    "SELECT passwordHash FROM users WHERE email = :email",
+    { email },
+  );
+  return row?.passwordHash ?? null;
+}
+
+export function updatePasswordHash(
+  database: Database,
+  id: string,
+  passwordHash: string,
+): void {
+  database.run("UPDATE users SET passwordHash = :passwordHash WHERE id = :id", {
+    id,
+    passwordHash,
+  });
+}
+
 export function insertSession(
   database: Database,
   session: {
     id: string;
     userId: string;
     tokenHash: string;
-    createdAt: string;
+    renewedAt: string;
     expiresAt: string;
+    absoluteExpiresAt: string;
   },
 ): void {
   database.run(
-    `INSERT INTO sessions (id, userId, tokenHash, createdAt, expiresAt)
-     VALUES (:id, :userId, :tokenHash, :createdAt, :expiresAt)`,
+    `INSERT INTO sessions (id, userId, tokenHash, renewedAt, expiresAt, absoluteExpiresAt)
+     VALUES (:id, :userId, :tokenHash, :renewedAt, :expiresAt, :absoluteExpiresAt)`,
     session,
   );
 }
@@ -62,11 +107,30 @@ export function findActiveSession(
   database: Database,
   tokenHash: string,
   now: string,
-): { userId: string; sessionId: string } | undefined {
+): { id: string; userId: string; renewedAt: string } | undefined {
   return database.get(
-    "SELECT userId, id AS sessionId FROM sessions WHERE tokenHash = :tokenHash AND expiresAt > :now",
+    "SELECT id, userId, renewedAt FROM sessions WHERE tokenHash = :tokenHash AND expiresAt > :now",
     { tokenHash, now },
   );
+}
+
+export function updateSessionExpiry(
+  database: Database,
+  session: { id: string; renewedAt: string; expiresAt: string },
+): void {
+  database.run(
+    `UPDATE sessions SET renewedAt = :renewedAt, expiresAt = min(:expiresAt, absoluteExpiresAt)
+     WHERE id = :id`,
+    session,
+  );
+}
+
+export function listSessionIds(database: Database, userId: string): string[] {
+  return database
+    .all<{ id: string }>("SELECT id FROM sessions WHERE userId = :userId", {
+      userId,
+    })
+    .map((row) => row.id);
 }
 
 export function deleteSession(database: Database, id: string): void {
@@ -98,4 +162,10 @@ export function countEmailCodeAttempt(
 
 export function deleteEmailCode(database: Database, email: string): void {
   database.run("DELETE FROM email_codes WHERE email = :email", { email });
+}
+
+export function deleteExpiredRows(database: Database, now: string): void {
+  for (const table of EXPIRING_TABLES) {
+    database.run(`DELETE FROM ${table} WHERE expiresAt <= :now`, { now });
+  }
 }
