@@ -1,0 +1,86 @@
+h1:focus-visible {
+  outline: none;
+}
+.field .code-input {
+  min-height: 72px;
+  color: var(--accent);
+  font-size: 32px;
+  font-weight: 800;
+  letter-spacing: 0.25em;
+  text-align: center;
+  text-transform: uppercase;
+}
+
+.upload {
+  display: grid;
+  gap: 12px;
+}
+.drop-zone {
+  position: relative;
+  display: grid;
+  justify-items: center;
+  gap: 4px;
+  padding: 32px 16px;
+  background: var(--background);
+  border: 2px dashed var(--input-border);
+  border-radius: 16px;
+  text-align: center;
+}
+.drop-zone:hover,
+.drop-zone.is-dragging {
+  background: var(--accent-tint);
+  border-color: var(--accent);
+}
+.drop-zone:has(:focus-visible) {
+  outline: 3px solid var(--accent);
+  outline-offset: 2px;
+}
+.drop-zone input {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  opacity: 0;
+  cursor: pointer;
+}
+.drop-zone svg {
+  width: 48px;
+  margin-bottom: 8px;
+  padding: 12px;
+  background: var(--accent-tint);
+  border-radius: 12px;
+  fill: none;
+  stroke: var(--accent);
+  stroke-width: 2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+.drop-zone .link {
+  color: var(--accent);
+  text-decoration: underline;
+}
+
+.transfer {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) auto;
+  gap: 12px;
+  padding: 16px;
+  border: 1px solid var(--border);
+  border-radius: 16px;
+}
+.transfer progress,
+.transfer .button {
+  grid-column: 1 / -1;
+  width: 100%;
+  accent-color: var(--accent);
+}
+
+.card-footer {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 8px;
+  padding-top: 16px;
+  border-top: 1px solid var(--divider);
+  font-variant-numeric: tabular-nums;
+}
