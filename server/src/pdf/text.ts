@@ -1,0 +1,98 @@
+import { selectFont, splitFontRuns, type FontRun } from "./fonts.ts";
+import type { TextStyle } from "./theme.ts";
+
+export interface TextLine {
+  runs: (FontRun & { width: number })[];
+  width: number;
+  style: TextStyle;
+}
+
+/** Half the height of a capital letter, as a fraction of the font size. */
+const HALF_CAP_HEIGHT = 0.36;
+const UNPRINTABLE_PATTERN = /[\p{Cc}\p{Default_Ignorable_Code_Point}]/gu;
+
+export function measureLine(
+  document: PDFKit.PDFDocument,
+  text: string,
+  style: TextStyle,
+): TextLine {
+  const runs = splitFontRuns(text, style.weight).map((run) => ({
+    ...run,
+    width: selectFont(document, run.font, style.size).widthOfString(run.text),
+  }));
+  const width = runs.reduce((total, run) => total + run.width, 0);
+  return { runs, width, style };
+}
+
+/** Breaks at spaces, and between characters in a word that is wider than `maxWidth`. */
+function wrapParagraph(
+  document: PDFKit.PDFDocument,
+  paragraph: string,
+  style: TextStyle,
+  maxWidth: number,
+): TextLine[] {
+  const wholeLine = measureLine(document, paragraph, style);
+  if (wholeLine.width <= maxWidth) return [wholeLine];
+
+  const measureWidth = (text: string): number =>
+    measureLine(document, text, style).width;
+  const tokens = paragraph
+    .split(/(?<= )/)
+    .flatMap((word) => (measureWidth(word) > maxWidth ? [...word] : [word]));
+  const lines: string[] = [];
+  let line = "";
+  let lineWidth = 0;
+  for (const token of tokens) {
+    const tokenWidth = measureWidth(token);
+    if (line !== "" && lineWidth + tokenWidth > maxWidth) {
+      lines.push(line);
+      line = "";
+      lineWidth = 0;
+    }
+    line += token;
+    lineWidth += tokenWidth;
+  }
+  return [...lines, line].map((text) =>
+    measureLine(document, text.trim(), style),
+  );
+}
+
+export function wrapText(
+  document: PDFKit.PDFDocument,
+  text: string,
+  style: TextStyle,
+  maxWidth: number,
+): TextLine[] {
+  return text
+    .normalize()
+    .split("\n")
+    .map((paragraph) =>
+      paragraph.replaceAll("\t", " ").replace(UNPRINTABLE_PATTERN, ""),
+    )
+    .flatMap((paragraph) =>
+      wrapParagraph(document, paragraph, style, maxWidth),
+    );
+}
+
+/** `top` is the top of the line's box. Every font run shares one baseline. */
+export function drawLine(
+  document: PDFKit.PDFDocument,
+  line: TextLine,
+  left: number,
+  top: number,
+): void {
+  const { size, lineHeight, color, isStruck } = line.style;
+  const middle = top + lineHeight / 2;
+  let x = left;
+  document.fillColor(color);
+  for (const run of line.runs) {
+    selectFont(document, run.font, size).text(
+      run.text,
+      x,
+      middle + size * HALF_CAP_HEIGHT,
+      { lineBreak: false, baseline: "alphabetic" },
+    );
+    x += run.width;
+  }
+  if (isStruck) document.rect(left, middle, line.width, 0.6).fill(color);
+}
