@@ -17,6 +17,7 @@ CREATE TABLE competitions (
   country TEXT NOT NULL CHECK (country IN ('NZ', 'AU', 'GB', 'US')),
   region TEXT NOT NULL,
   timeZone TEXT NOT NULL,
+  timeZoneLabel TEXT NOT NULL,
   currency TEXT NOT NULL CHECK (currency IN ('NZD', 'AUD', 'GBP', 'USD')),
   entriesOpenAt TEXT NOT NULL,
   entriesCloseAt TEXT NOT NULL CHECK (entriesCloseAt > entriesOpenAt),
@@ -34,10 +35,32 @@ CREATE TABLE competitions (
 ) STRICT;
 CREATE INDEX competitions_by_host ON competitions (hostId);
 CREATE INDEX competitions_by_end ON competitions (endsAt, id) WHERE publishedAt IS NOT NULL;
+CREATE INDEX competitions_by_opening ON competitions (entriesOpenAt)
+  WHERE publishedAt IS NOT NULL;
+CREATE INDEX competitions_by_entries_close ON competitions (entriesCloseAt)
+  WHERE publishedAt IS NOT NULL;
+CREATE INDEX competitions_by_late_close ON competitions (lateCloseAt)
+  WHERE publishedAt IS NOT NULL;
+CREATE INDEX competitions_by_poster_file ON competitions (posterFileId)
+  WHERE posterFileId IS NOT NULL;
+
+-- One row, which versions the cached public list. Triggers advance it, so no write can miss it.
+CREATE TABLE competition_list (revision INTEGER NOT NULL) STRICT;
+INSERT INTO competition_list (revision) VALUES (0);
+CREATE TRIGGER revise_list_on_update AFTER UPDATE ON competitions
+WHEN new.publishedAt IS NOT NULL
+BEGIN
+  UPDATE competition_list SET revision = revision + 1;
+END;
+CREATE TRIGGER revise_list_on_delete AFTER DELETE ON competitions
+WHEN old.publishedAt IS NOT NULL
+BEGIN
+  UPDATE competition_list SET revision = revision + 1;
+END;
 
 CREATE TABLE sections (
   id TEXT PRIMARY KEY,
-  competitionId TEXT NOT NULL REFERENCES competitions (id),
+  competitionId TEXT NOT NULL REFERENCES competitions (id) ON DELETE CASCADE,
   sectionNumber TEXT COLLATE NOCASE,
   name TEXT NOT NULL,
   kind TEXT NOT NULL CHECK (kind IN ('solo', 'duo', 'trio', 'group')),
@@ -57,7 +80,7 @@ CREATE TABLE sections (
 
 CREATE TABLE extras (
   id TEXT PRIMARY KEY,
-  competitionId TEXT NOT NULL REFERENCES competitions (id),
+  competitionId TEXT NOT NULL REFERENCES competitions (id) ON DELETE CASCADE,
   name TEXT NOT NULL,
   priceMinor INTEGER NOT NULL CHECK (priceMinor >= 0),
   chargeMode TEXT NOT NULL CHECK (chargeMode IN ('optional', 'per_account', 'per_performer'))
