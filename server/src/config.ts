@@ -31,6 +31,7 @@ const fingerprintSchema = z
 
 const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  LISTEN_ADDRESS: z.string().optional(),
   DATA_DIRECTORY: z.string(),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
@@ -67,6 +68,8 @@ const DEPENDENCIES_BY_VARIABLE: Record<string, (keyof Variables)[]> = {
 /** An optional group is null when its variables are unset. */
 export interface Config {
   port: number;
+  /** Undefined listens on every interface. */
+  listenAddress: string | undefined;
   dataDirectory: string;
   /** Origin of links in mail and of file URLs, without a trailing slash. */
   publicUrl: string;
@@ -101,6 +104,16 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
   return toConfig(result.data);
 }
 
+/** For entry points: prints the problems without a stack trace, and exits. */
+export function loadConfigOrExit(): Config {
+  try {
+    return parseConfig(process.env);
+  } catch (error) {
+    console.error((error as Error).message);
+    process.exit(1);
+  }
+}
+
 function listMissingDependencies(setNames: string[]): string[] {
   return setNames.flatMap((name) =>
     (DEPENDENCIES_BY_VARIABLE[name] ?? [])
@@ -123,6 +136,7 @@ function toConfig(variables: Variables): Config {
   } = variables;
   return {
     port: variables.PORT,
+    listenAddress: variables.LISTEN_ADDRESS,
     dataDirectory: variables.DATA_DIRECTORY,
     publicUrl: new URL(variables.PUBLIC_URL).origin,
     smtpUrl: variables.SMTP_URL,

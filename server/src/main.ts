@@ -1,14 +1,14 @@
 import { pino } from "pino";
 import { createApp } from "./app.ts";
 import { systemClock } from "./clock.ts";
-import { parseConfig } from "./config.ts";
+import { loadConfigOrExit } from "./config.ts";
 import { openDatabase } from "./database/database.ts";
 import { startServer, stopServer } from "./http/lifecycle.ts";
 import { createIdentityVerifiers } from "./identity/providers.ts";
 import { createSmtpMailer } from "./mail/mailer.ts";
 import { invoiceOnlyGateway } from "./payments/invoice-only-gateway.ts";
 
-const config = parseConfig(process.env);
+const config = loadConfigOrExit();
 const logger = pino({ level: config.logLevel });
 const { app, context } = createApp({
   config,
@@ -20,10 +20,20 @@ const { app, context } = createApp({
   identityVerifiers: createIdentityVerifiers(config, systemClock),
 });
 
-const httpServer = await startServer(app, context);
+const httpServer = await startServer(app, context, config.listenAddress);
 context.jobRunner.startTimers();
-logger.info({ address: httpServer.address() }, "listening");
 
-for (const signal of ["SIGINT", "SIGTERM"]) {
-  process.once(signal, () => void stopServer(httpServer, context));
+let isStopping = false;
+
+/** A process manager and npm can each forward the same signal, so repeats are ignored. */
+async function handleShutdownSignal(signal: NodeJS.Signals): Promise<void> {
+  if (isStopping) return;
+  isStopping = true;
+  logger.info({ signal }, "stopping");
+  await stopServer(httpServer, context);
+  logger.info("stopped");
 }
+
+process.on("SIGINT", handleShutdownSignal);
+process.on("SIGTERM", handleShutdownSignal);
+logger.info({ address: httpServer.address() }, "listening");

@@ -1,7 +1,7 @@
 import { parseArgs } from "node:util";
 import { z } from "zod";
 import { systemClock } from "../clock.ts";
-import { parseConfig } from "../config.ts";
+import { loadConfigOrExit } from "../config.ts";
 import { openDatabase } from "../database/database.ts";
 import { createToken } from "../database/tokens.ts";
 import { hostInputSchema } from "../hosts/schemas.ts";
@@ -25,7 +25,7 @@ if (!input.success) {
   process.exit(1);
 }
 
-const database = openDatabase(parseConfig(process.env).dataDirectory);
+const database = openDatabase(loadConfigOrExit().dataDirectory);
 const key = createToken();
 const host = createHost({ database, clock: systemClock }, input.data, key);
 database.connection.close();

@@ -100,6 +100,13 @@ export function deleteProfile(
   });
 }
 
+/** Past entries, schedules and results refer to the profiles, so the rows stay, anonymised. */
+export function deleteProfileData(context: Context, userId: string): void {
+  for (const profile of listProfiles(context.database, userId)) {
+    anonymiseProfile(context.database, profile.id, getInstant(context.clock));
+  }
+}
+
 function removeFromGroups(
   context: Context,
   userId: string,
