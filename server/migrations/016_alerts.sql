@@ -16,6 +16,3 @@ CREATE TABLE entries_open_alerts (
   leadMinutes INTEGER NOT NULL,
   PRIMARY KEY (competitionId, entriesOpenAt, leadMinutes)
 ) STRICT, WITHOUT ROWID;
-
-CREATE INDEX competitions_by_entries_open ON competitions (entriesOpenAt)
-  WHERE publishedAt IS NOT NULL;

@@ -6,7 +6,7 @@ import {
   insertEntriesOpenAlert,
   listFollowerIds,
   listUnannouncedOpenings,
-  type AlertCompetition,
+  type Opening,
 } from "./repository.ts";
 
 /** An alert is due from `leadMinutes` before entries open until `endMinutes` before. */
@@ -22,14 +22,14 @@ export const jobs: Job[] = [
 
 function announceOpenings(context: Context): void {
   for (const alert of ENTRIES_OPEN_ALERTS) {
-    const competitions = listUnannouncedOpenings(context.database, {
+    const openings = listUnannouncedOpenings(context.database, {
       after: getInstant(context.clock, alert.endMinutes),
       until: getInstant(context.clock, alert.leadMinutes),
       leadMinutes: alert.leadMinutes,
     });
-    for (const competition of competitions) {
+    for (const opening of openings) {
       context.database.transaction(() =>
-        announceOpening(context, competition, alert),
+        announceOpening(context, opening, alert),
       );
     }
   }
@@ -37,7 +37,7 @@ function announceOpenings(context: Context): void {
 
 function announceOpening(
   context: Context,
-  { id: competitionId, entriesOpenAt, timeZone }: AlertCompetition,
+  { competitionId, entriesOpenAt, timeZone }: Opening,
   { leadMinutes, title }: EntriesOpenAlert,
 ): void {
   insertEntriesOpenAlert(context.database, {

@@ -5,27 +5,11 @@ import type { AlertArea } from "./schemas.ts";
 
 type UserAlertArea = AlertArea & { userId: string };
 
-export interface AlertCompetition {
-  id: string;
-  name: string;
-  type: string;
-  startDate: string;
-  endDate: string;
-  endsAt: string;
-  venueName: string;
-  lat: number;
-  lng: number;
-  country: Country;
-  region: string;
-  timeZone: string;
+export interface Opening {
+  competitionId: string;
   entriesOpenAt: string;
-  entriesCloseAt: string;
+  timeZone: string;
 }
-
-const SELECT_COMPETITIONS = `
-  SELECT id, name, type, startDate, endDate, endsAt, venueName, lat, lng, country, region,
-    timeZone, entriesOpenAt, entriesCloseAt
-  FROM competitions`;
 
 function toAlertArea(row: Row<UserAlertArea>): UserAlertArea {
   return {
@@ -75,16 +59,6 @@ export function deleteAlertArea(database: Database, userId: string): void {
   database.run("DELETE FROM alert_areas WHERE userId = :userId", { userId });
 }
 
-export function findCompetition(
-  database: Database,
-  id: string,
-): AlertCompetition | undefined {
-  return database.get<AlertCompetition>(
-    `${SELECT_COMPETITIONS} WHERE id = :id`,
-    { id },
-  );
-}
-
 /** The regions, as hosts typed them, of the competitions that have not ended. */
 export function listHostRegions(
   database: Database,
@@ -104,9 +78,9 @@ export function listHostRegions(
 export function listUnannouncedOpenings(
   database: Database,
   window: { after: string; until: string; leadMinutes: number },
-): AlertCompetition[] {
-  return database.all<AlertCompetition>(
-    `${SELECT_COMPETITIONS}
+): Opening[] {
+  return database.all<Opening>(
+    `SELECT id AS competitionId, entriesOpenAt, timeZone FROM competitions
      WHERE publishedAt IS NOT NULL AND entriesOpenAt > :after AND entriesOpenAt <= :until
        AND NOT EXISTS (
          SELECT 1 FROM entries_open_alerts AS alert

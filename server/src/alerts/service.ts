@@ -1,6 +1,7 @@
 import { getInstant } from "../clock.ts";
+import type { Competition } from "../competitions/schemas.ts";
+import { getPublishedCompetition } from "../competitions/service.ts";
 import type { Context } from "../context.ts";
-import { requireFound } from "../http/errors.ts";
 import type { Country } from "../http/fields.ts";
 import { formatDate, formatVenueDateTime } from "../http/format.ts";
 import { notifyUsers } from "../notifications/service.ts";
@@ -9,11 +10,9 @@ import { mergeRegions } from "./regions.ts";
 import {
   deleteAlertArea,
   findAlertArea,
-  findCompetition,
   listCandidateAreas,
   listHostRegions,
   replaceAlertArea,
-  type AlertCompetition,
 } from "./repository.ts";
 import type { AlertArea } from "./schemas.ts";
 
@@ -51,11 +50,7 @@ export function announceCompetition(
   competitionId: string,
 ): void {
   const now = getInstant(context.clock);
-  const competition = requireFound(
-    findCompetition(context.database, competitionId),
-    "Competition",
-    competitionId,
-  );
+  const competition = getPublishedCompetition(context, competitionId);
   if (competition.endsAt <= now) return;
   notifyUsers(context, {
     userIds: listCandidateAreas(context.database, competition.country)
@@ -71,7 +66,7 @@ export function announceCompetition(
 }
 
 function describeEntryWindow(
-  { entriesOpenAt, entriesCloseAt, timeZone }: AlertCompetition,
+  { entriesOpenAt, entriesCloseAt, timeZone }: Competition,
   now: string,
 ): string {
   if (now < entriesOpenAt) {

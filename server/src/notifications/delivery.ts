@@ -1,4 +1,5 @@
 import { getInstant } from "../clock.ts";
+import { getShareUrl } from "../competitions/service.ts";
 import type { Context } from "../context.ts";
 import { createId } from "../database/id.ts";
 import { createToken, hashToken } from "../database/tokens.ts";
@@ -99,6 +100,12 @@ function buildMail(
       overline: competitionName,
       heading: title,
       paragraphs: body.split(/\n\s*\n/),
+      action: competitionId
+        ? {
+            label: "Open in Sidestage",
+            url: getShareUrl(context, competitionId),
+          }
+        : undefined,
       ...content,
     },
   };
