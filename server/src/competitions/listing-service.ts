@@ -15,6 +15,7 @@ import {
   type CompetitionDetail,
   type CompetitionSummary,
 } from "./schemas.ts";
+import { hasReleasedSection } from "./section-repository.ts";
 import {
   getExtras,
   getOfferedPaymentMethods,
@@ -63,7 +64,7 @@ export function getCompetitionDetail(
     hostName: host.name,
     hostEmail: host.email,
     shareUrl: getShareUrl(context, id),
-    hasPublicResults: competition.resultsReleasedAt !== null,
+    hasPublicResults: hasReleasedSection(context.database, id),
     sections: getSectionsWithAvailability(context, id),
     extras: getExtras(context, id),
   };

@@ -115,3 +115,15 @@ export function countOccupancyBySection(
   );
   return new Map(rows.map((row) => [row.sectionId, row]));
 }
+
+export function hasReleasedSection(
+  database: Database,
+  competitionId: string,
+): boolean {
+  return Boolean(
+    database.get(
+      "SELECT 1 FROM released_sections WHERE competitionId = :competitionId",
+      { competitionId },
+    ),
+  );
+}

@@ -1,0 +1,11 @@
+const dateFormat = new Intl.DateTimeFormat("en-GB", {
+  dateStyle: "long",
+  timeZone: "UTC",
+});
+
+/** `9 – 11 July 2027`, from two `YYYY-MM-DD` dates. */
+export function formatDateRange(startDate: string, endDate: string): string {
+  return dateFormat
+    .formatRange(new Date(startDate), new Date(endDate))
+    .replace(/\s/g, " ");
+}
