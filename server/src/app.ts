@@ -37,7 +37,6 @@ import { routes as notificationRoutes } from "./notifications/routes.ts";
 import { routes as orderHostRoutes } from "./orders/host-routes.ts";
 import { jobs as orderJobs } from "./orders/jobs.ts";
 import { routes as orderRoutes } from "./orders/routes.ts";
-import { routes as preparationHostRoutes } from "./preparation/host-routes.ts";
 import { jobs as preparationJobs } from "./preparation/jobs.ts";
 import { routes as preparationRoutes } from "./preparation/routes.ts";
 import { routes as profileRoutes } from "./profiles/routes.ts";
@@ -103,7 +102,6 @@ const routes: Route[] = [
   ...orderRoutes,
   ...orderHostRoutes,
   ...preparationRoutes,
-  ...preparationHostRoutes,
   ...profileRoutes,
   ...resultRoutes,
   ...resultHostRoutes,

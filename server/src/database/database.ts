@@ -27,6 +27,8 @@ export function openDatabase(dataDirectory: string): Database {
   connection.pragma("journal_mode = WAL");
   // better-sqlite3 defaults to NORMAL under WAL, where a power loss can undo a commit.
   connection.pragma("synchronous = FULL");
+  // Without this, a deleted account's rows stay readable in the file's free pages.
+  connection.pragma("secure_delete = ON");
   applyMigrations(connection);
   return wrapConnection(connection);
 }

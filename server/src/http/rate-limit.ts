@@ -34,6 +34,17 @@ export function limitFailuresByAddress(rate: RateLimit): RequestHandler {
   return createLimiter(rate, { skipSuccessfulRequests: true });
 }
 
+/** Counts the refused requests that share a key, such as wrong passwords for one email address. */
+export function limitFailuresByKey(
+  rate: RateLimit,
+  getKey: (request: Request) => string,
+): RequestHandler {
+  return createLimiter(rate, {
+    keyGenerator: getKey,
+    skipSuccessfulRequests: true,
+  });
+}
+
 function createLimiter(
   { limit, windowMinutes }: RateLimit,
   options: Partial<Options>,

@@ -15,6 +15,7 @@ export interface MailContent {
   code?: string;
   facts?: { label: string; value: string }[];
   action?: MailLink;
+  /** Turns this kind of mail off. It must accept a POST, as mail clients send for List-Unsubscribe. */
   footerLink?: MailLink;
 }
 

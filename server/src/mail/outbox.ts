@@ -6,6 +6,7 @@ import {
   finishMail,
   insertMail,
   listDueMail,
+  listPendingMailIds,
   scheduleRetry,
   type OutboxRow,
 } from "./repository.ts";
@@ -58,6 +59,16 @@ export function enqueueMail(context: Context, mail: OutgoingMail): string {
   return id;
 }
 
+/** Erases the undelivered mail of an account that is being deleted. */
+export function deleteMailData(
+  context: Context,
+  userId: string,
+  email: string,
+): void {
+  for (const id of listPendingMailIds(context.database, userId, email))
+    finishMail(context.database, id, "failed");
+}
+
 async function deliverDueMail(context: Context): Promise<void> {
   while (!context.jobRunner.isStopped()) {
     const batch = listDueMail(
@@ -93,6 +104,10 @@ async function attemptDelivery(
       subject: row.subject,
       text: renderMailText(content),
       html: renderMailHtml(content, context.config.publicUrl),
+      headers: content.footerLink && {
+        "List-Unsubscribe": `<${content.footerLink.url}>`,
+        "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
+      },
       attachments:
         row.attachmentName && row.attachmentContent
           ? [{ filename: row.attachmentName, content: row.attachmentContent }]
@@ -135,6 +150,6 @@ function recordOutcome(
   const wasShownAsNotSent = row.attemptCount > 0;
   const isShownAsNotSent = outcome !== "sent";
   if (row.userId && wasShownAsNotSent !== isShownAsNotSent) {
-    context.realtime.invalidateUser(row.userId, ["messages"]);
+    context.realtime.invalidateUser(row.userId, ["messages", "entries"]);
   }
 }

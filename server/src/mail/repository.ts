@@ -67,3 +67,17 @@ export function finishMail(
     { id, state },
   );
 }
+
+export function listPendingMailIds(
+  database: Database,
+  userId: string,
+  recipient: string,
+): string[] {
+  return database
+    .all<{ id: string }>(
+      `SELECT id FROM mail_outbox
+       WHERE state = 'pending' AND (userId = :userId OR recipient = :recipient)`,
+      { userId, recipient },
+    )
+    .map((row) => row.id);
+}
