@@ -1,0 +1,67 @@
+import { getUser } from "../auth/service.ts";
+import { getPublishedCompetition } from "../competitions/service.ts";
+import type { Context } from "../context.ts";
+import { getHost } from "../hosts/service.ts";
+import { ApiError } from "../http/errors.ts";
+import { formatDate } from "../http/format.ts";
+import type { PdfBlock, PdfContent } from "../pdf/content.ts";
+import { getPageSize } from "../pdf/render.ts";
+import { listIssuedTickets } from "./repository.ts";
+
+/** One ticket a page, so that each can be handed to a different person. */
+export function buildTicketsPdf(
+  context: Context,
+  userId: string,
+  orderId: string,
+): PdfContent {
+  const tickets = listIssuedTickets(context.database, userId).filter(
+    (ticket) => ticket.orderId === orderId,
+  );
+  const [firstTicket] = tickets;
+  if (!firstTicket) {
+    throw new ApiError("not_found", `Order ${orderId} has no issued tickets`);
+  }
+  const competition = getPublishedCompetition(
+    context,
+    firstTicket.competitionId,
+  );
+  const host = getHost(context, competition.hostId);
+  const user = getUser(context, userId);
+  const dates = [...new Set([competition.startDate, competition.endDate])];
+
+  return {
+    title: tickets.length === 1 ? "Ticket" : "Tickets",
+    subtitle: competition.name,
+    footer: `${host.name} · ${host.email}`,
+    pageSize: getPageSize(competition.country),
+    blocks: tickets.flatMap((ticket, index): PdfBlock[] => [
+      {
+        kind: "highlight",
+        label: `Ticket ${index + 1} of ${tickets.length}`,
+        value: ticket.type,
+        detail: competition.name,
+      },
+      {
+        kind: "facts",
+        facts: [
+          { label: "When", value: dates.map(formatDate).join(" to\n") },
+          {
+            label: "Where",
+            value: `${competition.venueName}\n${competition.region}`,
+          },
+          { label: "Booked by", value: user.displayName || user.email },
+        ],
+      },
+      {
+        kind: "qrCode",
+        payload: ticket.qrPayload,
+        caption: `${ticket.qrPayload.replace(/(.{4})(?=.)/g, "$1 ")}\n${
+          ticket.usedAt
+            ? "This ticket has been used."
+            : "Show this at the door, printed or on a phone. It can be scanned once."
+        }`,
+      },
+      { kind: "pageBreak" },
+    ]),
+  };
+}
