@@ -1,0 +1,134 @@
+import type { Database } from "../database/database.ts";
+import type { Row } from "../database/row.ts";
+import type { HostCheckIn, ScheduleRecord } from "./schemas.ts";
+
+/** An item in which an entry takes part, with that entry's private fields. */
+export interface OwnItem extends Omit<
+  ScheduleRecord,
+  "entryId" | "refId" | "order"
+> {
+  entryId: string;
+  userId: string;
+  profileNames: string[];
+  performerIds: string[];
+  checkedInAt: string | null;
+  sectionName: string;
+  sectionNumber: string | null;
+  timeZone: string;
+}
+
+const PROFILE_NAMES = `
+  (SELECT json_group_array(profiles.name) FROM json_each(entries.profileIds) AS chosen
+   CROSS JOIN profiles ON profiles.id = chosen.value) AS profileNames`;
+
+/**
+ * An entry takes part in its own items and its section's rehearsals. Where the host has given
+ * it no time of its own, its section's item stands for its performance.
+ */
+const PARTICIPATION_CONDITIONS = [
+  "items.entryId = entries.id",
+  `items.sectionId = entries.sectionId AND items.entryId IS NULL
+   AND (items.kind = 'rehearsal' OR NOT EXISTS (
+     SELECT 1 FROM schedule_items WHERE entryId = entries.id AND kind = 'competitor'))`,
+];
+
+/** `tables` lists entries and items in join order, starting with the one that `filter` narrows. */
+function listOwnItems(
+  database: Database,
+  { tables, filter }: { tables: string; filter: string },
+  parameters: object,
+): OwnItem[] {
+  const selects = PARTICIPATION_CONDITIONS.map(
+    (condition) => `
+      SELECT items.id, items.competitionId, items.kind, items.sectionId, entries.id AS entryId,
+        coalesce(items.title, entries.title) AS title, items.competitorNumber, items.stageName,
+        items.eventDay, items.originalStart, items.currentStart, items.durationSeconds,
+        items.status, entries.userId, entries.performerIds, entries.checkedInAt, ${PROFILE_NAMES},
+        sections.name AS sectionName, sections.sectionNumber, competitions.timeZone
+      FROM ${tables}
+      CROSS JOIN sections ON sections.id = entries.sectionId
+      WHERE ${filter} AND ${condition} AND competitions.id = entries.competitionId
+        AND entries.status IN ('paid', 'unpaid') AND competitions.scheduleStatus = 'published'`,
+  );
+  return database
+    .all<Row<OwnItem>>(
+      `SELECT * FROM (${selects.join(" UNION ALL ")}) ORDER BY eventDay, currentStart, id, entryId`,
+      parameters,
+    )
+    .map((row) => ({
+      ...row,
+      profileNames: JSON.parse(row.profileNames),
+      performerIds: JSON.parse(row.performerIds),
+    }));
+}
+
+const ENTRIES_FIRST =
+  "entries CROSS JOIN competitions CROSS JOIN schedule_items AS items";
+const ITEMS_FIRST =
+  "schedule_items AS items CROSS JOIN entries CROSS JOIN competitions";
+
+export function listUserItems(
+  database: Database,
+  userId: string,
+  competitionId: string,
+): OwnItem[] {
+  const filter =
+    "entries.userId = :userId AND entries.competitionId = :competitionId";
+  return listOwnItems(
+    database,
+    { tables: ENTRIES_FIRST, filter },
+    { userId, competitionId },
+  );
+}
+
+export function listUserItemsEndingAfter(
+  database: Database,
+  userId: string,
+  instant: string,
+): OwnItem[] {
+  const filter = "entries.userId = :userId AND competitions.endsAt > :instant";
+  return listOwnItems(
+    database,
+    { tables: ENTRIES_FIRST, filter },
+    { userId, instant },
+  );
+}
+
+/** One row for each entry that takes part in one of the items. */
+export function listItemParticipants(
+  database: Database,
+  itemIds: string[],
+): OwnItem[] {
+  const filter = "items.id IN (SELECT value FROM json_each(:itemIds))";
+  return listOwnItems(database, { tables: ITEMS_FIRST, filter }, { itemIds });
+}
+
+export function listEntrantIds(
+  database: Database,
+  competitionId: string,
+): string[] {
+  return database
+    .all<{ userId: string }>(
+      `SELECT DISTINCT userId FROM entries
+       WHERE competitionId = :competitionId AND status IN ('paid', 'unpaid')`,
+      { competitionId },
+    )
+    .map((row) => row.userId);
+}
+
+export function listHostCheckIns(
+  database: Database,
+  query: { competitionId: string; cursor: string; limit: number },
+): HostCheckIn[] {
+  return database
+    .all<Row<HostCheckIn>>(
+      `SELECT id AS entryId, sectionId, title, checkedInAt, ${PROFILE_NAMES},
+         (SELECT competitorNumber FROM schedule_items
+          WHERE entryId = entries.id AND kind = 'competitor') AS competitorNumber
+       FROM entries
+       WHERE competitionId = :competitionId AND id > :cursor AND status IN ('paid', 'unpaid')
+       ORDER BY id LIMIT :limit + 1`,
+      query,
+    )
+    .map((row) => ({ ...row, profileNames: JSON.parse(row.profileNames) }));
+}
