@@ -5,6 +5,7 @@ CREATE TABLE waivers (
   competitionId TEXT NOT NULL REFERENCES competitions (id),
   performerIds TEXT NOT NULL,
   state TEXT NOT NULL CHECK (state IN ('sent', 'signed')),
+  -- The text as it was signed; the host can change the competition's text afterwards.
   text TEXT,
   signerEmail TEXT,
   tokenHash TEXT UNIQUE,
@@ -12,6 +13,8 @@ CREATE TABLE waivers (
   signedName TEXT,
   signatureImageId TEXT REFERENCES files (id),
   signedAt TEXT,
-  UNIQUE (userId, competitionId, performerIds)
+  UNIQUE (userId, competitionId, performerIds),
+  CHECK ((state = 'signed') = (signedAt IS NOT NULL))
 ) STRICT;
 CREATE INDEX waivers_by_signature ON waivers (signatureImageId) WHERE signatureImageId IS NOT NULL;
+CREATE INDEX waivers_by_mail ON waivers (mailId) WHERE mailId IS NOT NULL;

@@ -1,0 +1,6 @@
+CREATE TABLE pairing_codes (
+  codeHash TEXT PRIMARY KEY,
+  entryId TEXT NOT NULL UNIQUE REFERENCES entries (id) ON DELETE CASCADE,
+  userId TEXT NOT NULL REFERENCES users (id),
+  expiresAt TEXT NOT NULL
+) STRICT, WITHOUT ROWID;

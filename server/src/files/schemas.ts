@@ -33,11 +33,15 @@ export type FileOwner = { userId: string } | { hostId: string };
 export const FILE_CONTENT: RawContent = { contentTypes: ["*/*"] };
 
 /** Describes the multipart body that `receiveUpload` reads. */
-export function describeUploadBody(purposes: FilePurpose[]): RawContent {
+export function describeUploadBody(
+  purposes: FilePurpose[],
+  fields: z.ZodRawShape = {},
+): RawContent {
   return {
     contentTypes: ["multipart/form-data"],
     schema: z.object({
-      ...(purposes.length > 1 && { purpose: z.enum(purposes) }),
+      ...fields,
+      purpose: z.enum(purposes).optional().meta({ default: purposes[0] }),
       name: z
         .string()
         .optional()

@@ -15,8 +15,8 @@ const FIELD_LIMITS = { files: 1, fields: 10, fieldSize: 4096 };
 const MAX_ENVELOPE_BYTES = 64 * 1024;
 
 /**
- * Streams the multipart `file` to disk, then checks and stores it. The `purpose` field is needed
- * only when `purposes` offers a choice. The other text fields are left in `request.body`.
+ * Streams the multipart `file` to disk, then checks and stores it. The `purpose` field defaults to
+ * the first of `purposes`. The other text fields are left in `request.body`.
  */
 export async function receiveUpload(
   context: Context,
@@ -45,7 +45,7 @@ export async function receiveUpload(
       name: z.string(),
     });
     return parseInput(fieldsSchema, {
-      purpose: purposes.length === 1 ? purposes[0] : undefined,
+      purpose: purposes[0],
       name: request.file.originalname,
       ...request.body,
     });
