@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { createListSchema, idParamsSchema } from "../http/fields.ts";
 import { defineRoute, type Route } from "../http/route.ts";
+import { isReleasedJudgeAudio } from "../results/service.ts";
 import { sendFile } from "./download.ts";
 import {
   describeUploadBody,
@@ -8,7 +9,7 @@ import {
   fileSchema,
   type FilePurpose,
 } from "./schemas.ts";
-import { getOwnedFile, getUserFiles } from "./service.ts";
+import { getFile, getOwnedFile, getUserFiles } from "./service.ts";
 import { receiveUpload } from "./upload.ts";
 
 const USER_PURPOSES: FilePurpose[] = ["music", "sheet_music", "signature"];
@@ -49,7 +50,11 @@ export const routes: Route[] = [
     security: "userSession",
     params: idParamsSchema,
     response: FILE_CONTENT,
-    handler: (context, { userId, params, response }) =>
-      sendFile(context, response, getOwnedFile(context, { userId }, params.id)),
+    handler(context, { userId, params, response }) {
+      const file = isReleasedJudgeAudio(context, userId, params.id)
+        ? getFile(context, params.id)
+        : getOwnedFile(context, { userId }, params.id);
+      return sendFile(context, response, file);
+    },
   }),
 ];
