@@ -14,6 +14,7 @@ const entryShape = {
   entryId: idSchema,
   sectionName: z.string(),
   profiles: z.array(z.object({ id: idSchema, name: z.string() })),
+  performerIds: z.array(idSchema),
 };
 
 export const attentionItemSchema = z

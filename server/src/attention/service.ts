@@ -35,6 +35,7 @@ function getEntryItems(entry: Entry): AttentionItem[] {
     entryId: id,
     sectionName: section.name,
     profiles: entry.profiles,
+    performerIds: entry.performerIds,
     dueAt: competition.startsAt,
   };
   if (entry.status === "invited" && invite) {
