@@ -105,13 +105,16 @@ export function invalidateCheckInWindows(
   timeZone: string,
   changes: ScheduleChange[],
 ): void {
-  const itemIds = changes
-    .filter((change) => changesWindow(change, timeZone))
-    .map(({ after }) => after.id);
-  const participants = listItemParticipants(context.database, itemIds);
-  for (const userId of new Set(participants.map((item) => item.userId))) {
-    context.realtime.invalidateUser(userId, ["entries"]);
-  }
+  // Deferred, so that the comparison does not hold up the broadcast of the change itself.
+  context.database.afterCommit(() => {
+    const itemIds = changes
+      .filter((change) => changesWindow(change, timeZone))
+      .map(({ after }) => after.id);
+    const participants = listItemParticipants(context.database, itemIds);
+    for (const userId of new Set(participants.map((item) => item.userId))) {
+      context.realtime.invalidateUser(userId, ["entries"]);
+    }
+  });
 }
 
 function changesWindow(

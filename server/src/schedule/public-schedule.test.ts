@@ -104,7 +104,7 @@ describe("a cached schedule", () => {
   test("anonymises a deleted account", async () => {
     const { user, readItems } = await arrangeCachedSchedule();
 
-    await user.client.delete("/account").expect(204);
+    await user.client.delete("/me").expect(204);
 
     expect(await readItems()).toMatchObject([
       { title: null, competitors: [{ name: "Competitor" }] },
