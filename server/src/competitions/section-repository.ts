@@ -127,3 +127,15 @@ export function hasReleasedSection(
     ),
   );
 }
+
+export function clearSectionNumber(database: Database, id: string): void {
+  database.run("UPDATE sections SET sectionNumber = NULL WHERE id = :id", {
+    id,
+  });
+}
+
+export function hasEntries(database: Database, id: string): boolean {
+  return Boolean(
+    database.get("SELECT 1 FROM entries WHERE sectionId = :id LIMIT 1", { id }),
+  );
+}

@@ -20,7 +20,7 @@ import { getHostCompetition } from "./service.ts";
 
 export const MAX_SECTIONS_PER_COMPETITION = 2000;
 
-const SIZE_BY_KIND = { solo: 1, duo: 2, trio: 3 };
+export const SIZE_BY_KIND = { solo: 1, duo: 2, trio: 3 };
 
 export function getHostSection(
   context: Context,
@@ -122,7 +122,7 @@ function isSizeRangeOfKind({ kind, minSize, maxSize }: SectionInput): boolean {
   return minSize <= SIZE_BY_KIND[kind] && SIZE_BY_KIND[kind] <= maxSize;
 }
 
-function buildSection(
+export function buildSection(
   competitionId: string,
   input: SectionInput,
   stored?: Section,

@@ -1,0 +1,36 @@
+import type { Database } from "../database/database.ts";
+
+export interface SheetEntry {
+  id: string;
+  sectionId: string;
+  /** 1 for a paid or invoiced entry. */
+  isConfirmed: number;
+  performerNames: string;
+  title: string | null;
+  competitorNumber: string | null;
+  contactEmail: string;
+  musicFileId: string | null;
+  musicExtension: string | null;
+  musicByteCount: number | null;
+}
+
+export function listSheetEntries(
+  database: Database,
+  competitionId: string,
+): SheetEntry[] {
+  return database.all(
+    `SELECT entries.id, entries.sectionId, entries.title, users.email AS contactEmail,
+       status = 'paid' OR status = 'unpaid' AND holdExpiresAt IS NULL AS isConfirmed,
+       (SELECT group_concat(profiles.name, ' & ' ORDER BY chosen.key)
+        FROM json_each(entries.profileIds) AS chosen
+        JOIN profiles ON profiles.id = chosen.value) AS performerNames,
+       (SELECT competitorNumber FROM schedule_items
+        WHERE entryId = entries.id AND kind = 'competitor' LIMIT 1) AS competitorNumber,
+       musicFileId, files.extension AS musicExtension, files.byteCount AS musicByteCount
+     FROM entries
+     JOIN users ON users.id = entries.userId
+     LEFT JOIN files ON files.id = entries.musicFileId
+     WHERE entries.competitionId = :competitionId ORDER BY entries.id`,
+    { competitionId },
+  );
+}
