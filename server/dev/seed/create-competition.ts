@@ -20,6 +20,10 @@ import {
 import { createSection } from "../../src/competitions/section-service.ts";
 import type { Context } from "../../src/context.ts";
 import { getVenueDate } from "../../src/http/format.ts";
+import { createCode } from "../../src/orders/codes/host-service.ts";
+import { codeInputSchema } from "../../src/orders/codes/schemas.ts";
+import type { TicketTypeInput } from "../../src/tickets/schemas.ts";
+import { createTicketType } from "../../src/tickets/type-service.ts";
 import type { DevServer } from "../dev-server.ts";
 import { renderPoster } from "./posters/render.ts";
 import type { PosterDesign } from "./posters/svg.ts";
@@ -44,8 +48,8 @@ export interface CompetitionDefinition {
   details?: Partial<CompetitionInput>;
   sections: SectionDefinition[];
   extras?: z.input<typeof extraInputSchema>[];
-  codes?: object[];
-  ticketTypes?: object[];
+  codes?: z.input<typeof codeInputSchema>[];
+  ticketTypes?: TicketTypeInput[];
 }
 
 export interface SeededCompetition {
@@ -77,6 +81,10 @@ export async function seedCompetition(
       createExtra(context, hostId, id, extraInputSchema.parse(extra)),
     ),
   }));
+  for (const code of definition.codes ?? [])
+    createCode(context, hostId, id, codeInputSchema.parse(code));
+  for (const ticketType of definition.ticketTypes ?? [])
+    createTicketType(context, hostId, id, ticketType);
   const caption = `${formatDateRange(input.startDate, input.endDate)}  ·  ${input.venueName}`;
   const poster = await renderPoster(definition.poster, input.name, caption);
   await setPoster(context, hostId, id, poster);

@@ -1,3 +1,4 @@
+import { inviteWaitlistedEntries } from "../entries/waitlist.ts";
 import { createListSchema, idParamsSchema } from "../http/fields.ts";
 import { defineRoute, type Route } from "../http/route.ts";
 import {
@@ -57,6 +58,7 @@ export const routes: Route[] = [
     handler: (context, { hostId, params, body }) =>
       context.database.transaction(() => {
         const section = editSection(context, hostId, params.id, body);
+        inviteWaitlistedEntries(context, section.id);
         return { ...section, ...getSectionAvailability(context, section) };
       }),
   }),

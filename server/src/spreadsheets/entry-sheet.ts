@@ -5,7 +5,8 @@ import type { HostEntry } from "../entries/schemas.ts";
 import { getHostEntries } from "../entries/service.ts";
 import { formatVenueTime, getVenueDate } from "../http/format.ts";
 import type { Page } from "../http/pagination.ts";
-import type { OrderSummary } from "../orders/schemas.ts";
+import type { HostOrder } from "../orders/host-schemas.ts";
+import { getHostOrders } from "../orders/host-service.ts";
 import type { Sheet, SheetRecord } from "./schemas.ts";
 import { formatYesOrNo } from "./value-cells.ts";
 
@@ -50,6 +51,48 @@ const ENTRY_COLUMNS: Columns<HostEntry> = {
   "Entry ID": (entry) => entry.id,
   "Order ID": (entry) => entry.orderId,
 };
+
+const ORDER_COLUMNS: Columns<HostOrder> = {
+  Ordered: (order, formatInstant) => formatInstant(order.createdAt),
+  Contact: (order) => order.contactName,
+  Email: (order) => order.contactEmail,
+  Items: (order) =>
+    joinValues(
+      order.lines.map(({ description, qty }) => `${description} × ${qty}`),
+    ),
+  State: (order) => order.state,
+  Method: (order) => order.method,
+  Currency: (order) => order.currency,
+  Total: (order) => order.totalMinor / 100,
+  Paid: (order) => order.paidMinor / 100,
+  Outstanding: (order) => order.outstandingMinor / 100,
+  "Refund due": (order) => order.refundDueMinor / 100,
+  Refunded: (order) => order.refundedMinor / 100,
+  "Paid for withdrawn entries": (order) => order.withdrawnMinor / 100,
+  Invoice: (order) => order.invoiceNumber,
+  "Invoice due": (order) => order.invoiceDueDate,
+  "Bank reference": (order) => order.bankReference,
+  Receipt: (order) => order.receiptNumber,
+  "Paid on": (order, formatInstant) => formatInstant(order.paidAt),
+  "Order ID": (order) => order.id,
+};
+
+export async function exportPayments(
+  context: Context,
+  competition: Competition,
+): Promise<Sheet> {
+  const formatInstant = createInstantFormatter(competition);
+  const records = await mapAllPages(
+    (cursor) =>
+      getHostOrders(context, competition.hostId, {
+        competitionId: competition.id,
+        cursor,
+        limit: PAGE_SIZE,
+      }),
+    (order) => writeRecord(ORDER_COLUMNS, order, formatInstant),
+  );
+  return { columns: Object.keys(ORDER_COLUMNS), records };
+}
 
 export async function exportEntries(
   context: Context,
