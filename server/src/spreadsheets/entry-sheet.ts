@@ -86,6 +86,8 @@ export async function exportPayments(
     (cursor) =>
       getHostOrders(context, competition.hostId, {
         competitionId: competition.id,
+        state: null,
+        isRefundRelated: false,
         cursor,
         limit: PAGE_SIZE,
       }),

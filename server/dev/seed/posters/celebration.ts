@@ -5,7 +5,6 @@ import {
   drawCircle,
   drawShape,
   drawSparkle,
-  drawStarField,
   drawStroke,
   getNoise,
   pickColour,

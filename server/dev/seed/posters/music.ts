@@ -4,7 +4,6 @@ import {
   drawBackground,
   drawCircle,
   drawShape,
-  drawSparkle,
   drawStarField,
   drawStroke,
   getNoise,

@@ -11,7 +11,6 @@ import {
   pickColour,
   positionShape,
   repeatShape,
-  traceCurve,
   type PosterDesign,
 } from "./svg.ts";
 
