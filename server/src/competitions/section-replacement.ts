@@ -11,6 +11,7 @@ import {
 import {
   clearSectionNumber,
   deleteSectionRow,
+  hasAnswers,
   hasEntries,
   upsertSection,
 } from "./section-repository.ts";
@@ -63,6 +64,9 @@ export function replaceSections(
     });
     assertNoIssues([
       ...findItemIssues(pairs.map(({ input }) => input)),
+      ...pairs.flatMap(({ before, input }, index) =>
+        findQuestionIssues(context, before, input, index),
+      ),
       ...findRemovalIssues(context, removed),
     ]);
 
@@ -133,6 +137,24 @@ function findItemIssues(inputs: SectionInput[]): FieldIssue[] {
       path: `items.${index}.${path}`,
       message,
     }));
+  });
+}
+
+/** Items name questions by text alone, so rewording one would detach its answers. */
+function findQuestionIssues(
+  context: Context,
+  stored: Section | undefined,
+  input: SectionInput,
+  itemIndex: number,
+): FieldIssue[] {
+  if (!stored) return [];
+  return stored.questions.flatMap(({ id, text }, questionIndex) => {
+    const isKept = input.questions.some((question) => question.text === text);
+    if (isKept || !hasAnswers(context.database, stored.id, id)) return [];
+    return {
+      path: `items.${itemIndex}.questions.${questionIndex}.text`,
+      message: `"${text}" has answers. Reword or remove it with PATCH /host/sections/${stored.id}, where its id is ${id}`,
+    };
   });
 }
 

@@ -139,3 +139,17 @@ export function hasEntries(database: Database, id: string): boolean {
     database.get("SELECT 1 FROM entries WHERE sectionId = :id LIMIT 1", { id }),
   );
 }
+
+export function hasAnswers(
+  database: Database,
+  sectionId: string,
+  questionId: string,
+): boolean {
+  return Boolean(
+    database.get(
+      `SELECT 1 FROM entries, json_each(entries.answers) AS answer
+       WHERE sectionId = :sectionId AND answer.key = :questionId LIMIT 1`,
+      { sectionId, questionId },
+    ),
+  );
+}

@@ -27,6 +27,7 @@ describe("amounts", () => {
     ["1,250", 125000],
     ["1,250.00", 125000],
     ["1.250,00", 125000],
+    ["1.25E+01", 1250],
     ["Free", 0],
   ])("reads %s", (text, expectedMinor) => {
     expect(parseMoney(text, COMMA_SEPARATED)).toBe(expectedMinor);

@@ -78,11 +78,11 @@ export async function importTable<Item, Stored>(
     removeEmptyCells(importer.describeRecord(record));
   return {
     dryRun,
-    added: difference.added.map(describeRecord),
-    changed: difference.changed.map(({ before, after }) =>
+    added: await mapInTurns(difference.added, describeRecord),
+    changed: await mapInTurns(difference.changed, ({ before, after }) =>
       describeChange(describeRecord(before), describeRecord(after)),
     ),
-    removed: difference.removed.map(describeRecord),
+    removed: await mapInTurns(difference.removed, describeRecord),
     unchangedCount: difference.unchangedCount,
     ignoredColumns: table.ignoredColumns,
     skippedRows,
@@ -132,6 +132,19 @@ async function readItems<Item>(
     result.rowNumbers.push(row.number);
   }
   return result;
+}
+
+/** Yields to the event loop, so that a large report does not stall other requests. */
+async function mapInTurns<Input, Output>(
+  inputs: Input[],
+  transform: (input: Input) => Output,
+): Promise<Output[]> {
+  const outputs: Output[] = [];
+  for (let start = 0; start < inputs.length; start += ROWS_PER_TURN) {
+    await setImmediate();
+    outputs.push(...inputs.slice(start, start + ROWS_PER_TURN).map(transform));
+  }
+  return outputs;
 }
 
 function removeEmptyCells(record: SheetRecord): SheetRecord {

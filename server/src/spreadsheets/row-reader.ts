@@ -2,6 +2,8 @@ import { CellError, type SheetIssue } from "./issues.ts";
 import type { SheetRow } from "./layout.ts";
 import { ENCODING_MESSAGE, hasEncodingError, type Table } from "./table.ts";
 
+const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|DIV\/0)!)$/;
+
 /** Returns the value of a cell that is not empty, or throws a `CellError`. */
 export type CellParser<Value> = (
   text: string,
@@ -41,8 +43,11 @@ export class RowReader {
     if (text === undefined) return undefined;
     if (text === "") return null;
     if (hasEncodingError(text)) return this.addIssue(column, ENCODING_MESSAGE);
+    if (FORMULA_ERROR_PATTERN.test(text))
+      return this.addIssue(column, `Holds the formula error ${text}`);
     try {
-      return parse(text.normalize(), this.table);
+      // Text pasted from a document brings no-break spaces and decomposed accents.
+      return parse(text.replaceAll("\u00A0", " ").normalize(), this.table);
     } catch (error) {
       if (!(error instanceof CellError)) throw error;
       return this.addIssue(column, `${error.message}, received "${text}"`);

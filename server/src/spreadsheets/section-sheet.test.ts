@@ -36,6 +36,7 @@ describe("a sheet as people save it", () => {
     ],
     ["empty rows", `\n${HEADER}\n,,,,,,\n${ROW}\n\n`],
     ["padded cells", `${HEADER}\n${ROW}`.replaceAll(",", " , ")],
+    ["a no-break space", `${HEADER}\n${ROW.replace(" ", "\u00A0")}`],
     ["a currency symbol", `${HEADER}\n12A,Māori Song,solo,1,1,20,$12.50`],
     ["empty sizes for a solo", `${HEADER}\n12A,Māori Song,solo,,,20,12.50`],
     [
@@ -115,6 +116,11 @@ describe("a sheet that is refused", () => {
       `${HEADER}\n1,"Tap,solo,1,1,9,5`,
       "Row 2: A quotation mark",
     ],
+    [
+      "a formula error",
+      `${HEADER}\n1,#REF!,solo,1,1,9,5`,
+      "formula error #REF!",
+    ],
     ["no rows", HEADER, "no rows"],
     ["no content", "", "no header row"],
     ["a damaged workbook", "PK\x03\x04 and no more", "damaged"],
@@ -160,6 +166,19 @@ describe("a sheet that is refused", () => {
     const { body } = await importSheet("sections", [HEADER, ROW]);
 
     expect(body.message).toContain('"Lyrical Solo" has entries');
+  });
+
+  test("keeps a question that has answers", async () => {
+    const { importSheet } = await arrangeEntries();
+
+    const { body } = await importSheet("sections", [
+      `${HEADER},Question 1`,
+      "1,Lyrical Solo,solo,1,1,20,25,Studio",
+    ]);
+
+    expect(body.message).toContain(
+      'Row 2, column Question 1: "Teacher" has answers',
+    );
   });
 
   test("belongs to another host's competition", async () => {

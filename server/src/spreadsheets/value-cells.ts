@@ -5,6 +5,7 @@ import type { CellParser } from "./row-reader.ts";
 
 /** `1,250` and `1.250` are a thousand in one locale and a decimal in another. */
 const THREE_DIGIT_GROUP = /^[1-9]\d{0,2}([.,])\d{3}$/;
+const SCIENTIFIC_NUMBER = /^\d([.,]\d+)?e[+-]\d{1,2}$/i;
 const NUMBER_FORMS = [
   { pattern: /^(\d+|\d{1,3}([, ]\d{3})+)?(\.\d+)?$/, decimalSeparator: "." },
   { pattern: /^(\d+|\d{1,3}([. ]\d{3})+)?(,\d+)?$/, decimalSeparator: "," },
@@ -26,6 +27,7 @@ function parseNumber(
   mayUseDecimalComma: boolean,
   expectedSeparator: "," | ".",
 ): number {
+  if (SCIENTIFIC_NUMBER.test(text)) return Number(text.replace(",", "."));
   const separator = THREE_DIGIT_GROUP.exec(text)?.[1];
   if (separator && (mayUseDecimalComma || separator !== expectedSeparator)) {
     throw new CellError(
