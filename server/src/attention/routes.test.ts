@@ -1,11 +1,16 @@
 import { expect, test } from "vitest";
 import {
   createPaidEntry,
-  createPerformer,
   createSection,
   createTestUser,
-  postJson,
 } from "../../test/support/factories.ts";
+import {
+  createEntrant,
+  createHeldOrder,
+  createInvoicedOrder,
+  joinWaitlist,
+  withdrawEntry,
+} from "../../test/support/orders.ts";
 import {
   advanceClockTo,
   arrangePaidEntry,
@@ -29,28 +34,10 @@ async function listKinds(user) {
   return (await listItems(user)).map((item) => item.kind);
 }
 
-async function createHeldOrder({ host, user, competition, performer }) {
-  const section = await createSection(host, competition.id);
-  return postJson(user.client, "/orders", {
-    competitionId: competition.id,
-    entries: [{ sectionId: section.id, profileIds: [performer.id] }],
-  });
-}
-
-async function createInvoice(arrangement) {
-  const order = await createHeldOrder(arrangement);
-  return postJson(arrangement.user.client, `/orders/${order.id}/payments`, {
-    method: "invoice",
-  });
-}
-
 async function createWaitlistedUser({ server, section }) {
-  const user = createTestUser(server);
-  const performer = await createPerformer(user);
-  await postJson(user.client, `/sections/${section.id}/waitlist`, {
-    profileIds: [performer.id],
-  });
-  return user;
+  const entrant = await createEntrant(server);
+  await joinWaitlist(entrant, section);
+  return entrant;
 }
 
 test("lists missing music, unanswered questions and an unsigned waiver", async () => {
@@ -81,12 +68,12 @@ test("ignores an unanswered optional question", async () => {
 });
 
 test("counts a shared waiver once", async () => {
-  const { host, user, competition, performer } = await arrangePaidEntry({
+  const { host, user, competition } = await arrangePaidEntry({
     competition: { waiverText: WAIVER_TEXT },
   });
 
   await createPaidEntry(user, await createSection(host, competition.id), {
-    profileIds: [performer.id],
+    profileIds: [user.performer.id],
   });
 
   expect(await listKinds(user)).toEqual(["waiver"]);
@@ -108,14 +95,14 @@ test("puts a held order before overdue music", async () => {
     section: { requiresMusic: true },
   });
 
-  await createHeldOrder(arrangement);
+  await createHeldOrder(arrangement.user, [await arrangement.addSection()]);
 
   expect(await listKinds(arrangement.user)).toEqual(["payment", "music"]);
 });
 
 test("drops an order whose hold expired", async () => {
   const arrangement = await arrangePaidEntry();
-  await createHeldOrder(arrangement);
+  await createHeldOrder(arrangement.user, [await arrangement.addSection()]);
 
   await arrangement.server.advanceClock(30);
 
@@ -133,7 +120,7 @@ test("an invited entry raises only its invite", async () => {
   const { user, entry } = arrangement;
   const waitlistedUser = await createWaitlistedUser(arrangement);
 
-  await postJson(user.client, `/entries/${entry.id}/withdrawal`);
+  await withdrawEntry(user, entry);
 
   expect(await listItems(waitlistedUser)).toMatchObject([
     { kind: "invite", dueAt: "2027-05-12T00:00:00.000Z" },
@@ -143,7 +130,7 @@ test("an invited entry raises only its invite", async () => {
 test("a withdrawn entry raises nothing", async () => {
   const { user, entry } = await arrangePaidEntry(EVERY_TASK);
 
-  await postJson(user.client, `/entries/${entry.id}/withdrawal`);
+  await withdrawEntry(user, entry);
 
   expect(await listKinds(user)).toEqual([]);
 });
@@ -151,7 +138,7 @@ test("a withdrawn entry raises nothing", async () => {
 test("a finished competition raises only its unpaid invoice", async () => {
   const arrangement = await arrangePaidEntry(EVERY_TASK);
   const { server, user, entry } = arrangement;
-  await createInvoice(arrangement);
+  await createInvoicedOrder(user, [await arrangement.addSection()]);
 
   await advanceClockTo(server, entry.competition.endsAt);
 

@@ -10,6 +10,8 @@ type FileType = Pick<
 
 /** A few bytes of any file can pass for one MPEG frame. */
 const MIN_DURATION_SECONDS = 1;
+/** 50 MB of audio parses in about a second, but a search for frames in 0xFF bytes takes minutes. */
+const PARSE_TIMEOUT_MS = 15_000;
 
 /** Matched against music-metadata's `format.container`, which for MP4 lists the brands. */
 const AUDIO_CONTAINERS = [
@@ -74,7 +76,11 @@ async function inspectAudio(filePath: string): Promise<FileType> {
 
 async function readAudioFormat(filePath: string): Promise<IFormat> {
   try {
-    const options = { duration: true, skipCovers: true };
+    const options = {
+      duration: true,
+      skipCovers: true,
+      signal: AbortSignal.timeout(PARSE_TIMEOUT_MS),
+    };
     return (await parseFile(filePath, options)).format;
   } catch (error) {
     if (isSystemError(error)) throw error;

@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { createTestUser, postJson } from "../../test/support/factories.ts";
-import { arrangePaidEntry, readEntry } from "../../test/support/preparation.ts";
+import { readEntry } from "../../test/support/orders.ts";
+import { arrangePaidEntry } from "../../test/support/preparation.ts";
 import { startTestServer } from "../../test/support/server.ts";
 import { uploadFixture } from "../../test/support/uploads.ts";
 
@@ -33,7 +34,9 @@ test("attaches music to the code's entry", async () => {
 
   await uploadByCode(pairing);
 
-  expect((await readEntry(pairing)).music.name).toBe("pcm.wav");
+  expect((await readEntry(pairing.user, pairing.entry)).music.name).toBe(
+    "pcm.wav",
+  );
 });
 
 test("attaches sheet music to the code's entry", async () => {
@@ -43,7 +46,9 @@ test("attaches sheet music to the code's entry", async () => {
 
   await uploadByCode(pairing, "documents/score.pdf", "sheet_music");
 
-  expect((await readEntry(pairing)).sheetMusic.name).toBe("score.pdf");
+  expect((await readEntry(pairing.user, pairing.entry)).sheetMusic.name).toBe(
+    "score.pdf",
+  );
 });
 
 test("ignores case and spaces in the code", async () => {
@@ -61,7 +66,9 @@ test("a refused replacement keeps the previous file", async () => {
 
   await uploadByCode(pairing, "not-audio/text.mp3");
 
-  expect((await readEntry(pairing)).music.name).toBe("pcm.wav");
+  expect((await readEntry(pairing.user, pairing.entry)).music.name).toBe(
+    "pcm.wav",
+  );
 });
 
 test.each([

@@ -117,11 +117,10 @@ describe("music", () => {
   });
 
   test("one upload serves a second entry", async () => {
-    const { host, user, competition, performer, file } =
-      await arrangeEntryWithMusic();
+    const { host, user, competition, file } = await arrangeEntryWithMusic();
     const section = await createSection(host, competition.id);
     const entry = await createPaidEntry(user, section, {
-      profileIds: [performer.id],
+      profileIds: [user.performer.id],
     });
 
     const response = await patchEntry(

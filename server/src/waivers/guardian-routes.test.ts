@@ -1,9 +1,9 @@
 import { expect, test } from "vitest";
+import { readEntry } from "../../test/support/orders.ts";
 import {
   advanceClockTo,
   arrangePaidEntry,
   GUARDIAN_EMAIL,
-  readEntry,
   readTextHash,
   requestWaiverLink,
   signByLink,
@@ -15,7 +15,7 @@ import { listStoredContent } from "../../test/support/uploads.ts";
 async function arrangeLink(waiverText = WAIVER_TEXT) {
   const arrangement = await arrangePaidEntry({
     competition: { waiverText },
-    performer: { school: "Harbour Studio", dateOfBirth: "2017-03-04" },
+    profile: { school: "Harbour Studio", dateOfBirth: "2017-03-04" },
     entry: { title: "River Song" },
   });
   return { ...arrangement, linkPath: await requestWaiverLink(arrangement) };
@@ -26,7 +26,7 @@ test("a name with a signature signs the waiver", async () => {
 
   await signByLink(link.server, link.linkPath);
 
-  expect((await readEntry(link)).waiver).toMatchObject({
+  expect((await readEntry(link.user, link.entry)).waiver).toMatchObject({
     state: "signed",
     signedName: "Rewi Tane",
     signerEmail: GUARDIAN_EMAIL,

@@ -6,10 +6,10 @@ import {
   createTestHost,
   createTestUser,
 } from "../../test/support/factories.ts";
+import { readEntry } from "../../test/support/orders.ts";
 import {
   arrangePaidEntry,
   GUARDIAN_EMAIL,
-  readEntry,
   requestWaiverLink,
   signInApp,
   WAIVER_TEXT,
@@ -39,13 +39,13 @@ describe("signing in the app", () => {
 
   test("covers a later entry of the same performer", async () => {
     const arrangement = await arrangeWaiver();
-    const { host, user, competition, performer } = arrangement;
+    const { host, user, competition } = arrangement;
     await signInApp(arrangement);
 
     const entry = await createPaidEntry(
       user,
       await createSection(host, competition.id),
-      { profileIds: [performer.id] },
+      { profileIds: [user.performer.id] },
     );
 
     expect(entry.waiver.state).toBe("signed");
@@ -116,13 +116,16 @@ describe("sending to a guardian", () => {
     await sendRequest(arrangement);
     await arrangement.server.advanceClock(0);
 
-    expect((await readEntry(arrangement)).waiver.hasMailFailed).toBe(true);
+    expect(
+      (await readEntry(arrangement.user, arrangement.entry)).waiver
+        .hasMailFailed,
+    ).toBe(true);
   });
 
   test("shows markup in a name as text", async () => {
     const arrangement = await arrangePaidEntry({
       competition: { waiverText: WAIVER_TEXT },
-      performer: { name: "<b>Mia</b>" },
+      profile: { name: "<b>Mia</b>" },
     });
 
     await requestWaiverLink(arrangement);

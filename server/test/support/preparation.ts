@@ -1,13 +1,6 @@
-import {
-  createPaidEntry,
-  createPerformer,
-  createPublishedCompetition,
-  createSection,
-  createTestHost,
-  createTestUser,
-  postJson,
-} from "./factories.ts";
-import { startTestServer, TEST_NOW, type TestServer } from "./server.ts";
+import { createPaidEntry, postJson } from "./factories.ts";
+import { arrangeCompetition } from "./orders.ts";
+import { TEST_NOW, type TestServer } from "./server.ts";
 import { readFixture, uploadFixture } from "./uploads.ts";
 
 export const WAIVER_TEXT = "I consent to my child taking part.";
@@ -20,24 +13,17 @@ export async function arrangePaidEntry(
   overrides: {
     competition?: object;
     section?: object;
-    performer?: object;
+    profile?: object;
     entry?: object;
   } = {},
 ) {
-  const server = await startTestServer();
-  const host = createTestHost(server);
-  const user = createTestUser(server);
-  const competition = await createPublishedCompetition(
-    host,
-    overrides.competition,
-  );
-  const section = await createSection(host, competition.id, overrides.section);
-  const performer = await createPerformer(user, overrides.performer);
+  const arrangement = await arrangeCompetition(overrides);
+  const { entrant: user, section } = arrangement;
   const entry = await createPaidEntry(user, section, {
-    profileIds: [performer.id],
+    profileIds: [user.performer.id],
     ...overrides.entry,
   });
-  return { server, host, user, competition, section, performer, entry };
+  return { ...arrangement, user, entry };
 }
 
 /** Moves the clock from TEST_NOW to `instant`. */
@@ -45,10 +31,6 @@ export function advanceClockTo(server: TestServer, instant: string) {
   return server.advanceClock(
     (Date.parse(instant) - Date.parse(TEST_NOW)) / 60_000,
   );
-}
-
-export async function readEntry({ user, entry }: Arrangement) {
-  return (await user.client.get(`/entries/${entry.id}`)).body;
 }
 
 export async function signInApp(
