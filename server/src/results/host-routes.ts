@@ -3,6 +3,7 @@ import { createListSchema, idParamsSchema } from "../http/fields.ts";
 import { defineRoute, type Route } from "../http/route.ts";
 import { PDF_CONTENT } from "../pdf/render.ts";
 import {
+  editEntryResult,
   getHostResults,
   replaceEntryResult,
   replaceResults,
@@ -11,6 +12,7 @@ import { releaseCompetition, releaseSection } from "./release.ts";
 import { sendReport } from "./report.ts";
 import {
   releaseSchema,
+  resultChangesSchema,
   resultDifferenceSchema,
   resultInputSchema,
   resultRecordSchema,
@@ -56,6 +58,18 @@ export const routes: Route[] = [
     response: resultDifferenceSchema,
     handler: (context, { hostId, params, body }) =>
       replaceEntryResult(context, hostId, params.id, body),
+  }),
+  defineRoute({
+    operationId: "editEntryResult",
+    summary: "Change some fields of one entry's result, such as reportPdfId",
+    method: "patch",
+    path: "/host/entries/:id/result",
+    security: "hostKey",
+    params: idParamsSchema,
+    body: resultChangesSchema,
+    response: resultDifferenceSchema,
+    handler: (context, { hostId, params, body }) =>
+      editEntryResult(context, hostId, params.id, body),
   }),
   defineRoute({
     operationId: "deleteEntryResult",

@@ -206,6 +206,7 @@ test.each([
   ["post", "/host/competitions/:competitionId/results/release"],
   ["post", "/host/sections/:sectionId/results/release"],
   ["put", "/host/entries/:entryId/result"],
+  ["patch", "/host/entries/:entryId/result"],
   ["delete", "/host/entries/:entryId/result"],
   ["get", "/host/entries/:entryId/result/report"],
 ] as const)("another host gets 404 from %s %s", async (method, route) => {

@@ -127,6 +127,20 @@ describe("files", () => {
     ]);
   });
 
+  test("attaching a report sheet keeps the rest of the result", async () => {
+    const judging = await arrangeJudging();
+    await judging.writeResult();
+    const reportPdfId = await judging.uploadReport();
+
+    await judging.host.client
+      .patch(`/host/entries/${judging.entry.id}/result`)
+      .send({ reportPdfId });
+
+    expect(await judging.readHostResults()).toMatchObject([
+      { ...RESULT_INPUT, reportPdfId },
+    ]);
+  });
+
   test("another host's audio is refused", async () => {
     const { server, writeResult } = await arrangeJudging();
     const { client } = createTestHost(server);

@@ -14,6 +14,7 @@ import {
 } from "./repository.ts";
 import {
   MAX_RESULTS_PER_WRITE,
+  resultInputSchema,
   type ResultDifference,
   type ResultInput,
   type ResultItemInput,
@@ -97,6 +98,21 @@ export function replaceEntryResult(
     const entriesById = new Map([[entryId, entry]]);
     applyDifference(context, entry.competitionId, difference, entriesById);
     return difference;
+  });
+}
+
+/** Changes the given fields and keeps the others, such as to attach a report sheet. */
+export function editEntryResult(
+  context: Context,
+  hostId: string,
+  entryId: string,
+  changes: Partial<ResultInput>,
+): ResultDifference {
+  const stored =
+    findRecord(context.database, entryId) ?? resultInputSchema.parse({});
+  return replaceEntryResult(context, hostId, entryId, {
+    ...stored,
+    ...changes,
   });
 }
 

@@ -4,6 +4,9 @@ import { readInbox } from "../../test/support/notifications.ts";
 import { arrangeJudging, RESULT_INPUT } from "../../test/support/results.ts";
 import { buildCompetitor, recordEvents } from "../../test/support/schedule.ts";
 import { TEST_NOW, type TestServer } from "../../test/support/server.ts";
+import { broadcastJob } from "../notifications/service.ts";
+import { notifyAccounts } from "./announcements.ts";
+import { listSectionEntries } from "./repository.ts";
 
 async function readResultMessages(server: TestServer, user: TestUser) {
   await server.advanceClock(0);
@@ -126,6 +129,30 @@ describe("a release", () => {
       ).toHaveLength(1);
     },
   );
+});
+
+test("a release to more than 200 accounts queues one shared message for each", async () => {
+  const { server, user, entry, competition } = await arrangeWrittenResult();
+  const { context } = server;
+  const otherUsers = context.database.transaction(() =>
+    Array.from({ length: 200 }, () => createTestUser(server)),
+  );
+  const [judgedEntry] = listSectionEntries(context.database, entry.sectionId);
+  const entries = [user, ...otherUsers].map(({ id }) => ({
+    ...judgedEntry!,
+    userId: id,
+  }));
+
+  notifyAccounts(context, {
+    kind: "release",
+    competitionId: competition.id,
+    entries,
+  });
+  await context.jobRunner.runJob(broadcastJob.name);
+
+  expect((await readInbox(user)).items).toMatchObject([
+    { target: { kind: "results", id: competition.id } },
+  ]);
 });
 
 describe("placings", () => {

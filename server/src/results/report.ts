@@ -85,7 +85,7 @@ function renderReport(
     { label: "Competitor number", value: performance.competitorNumber ?? "" },
     { label: "Venue", value: competition.venueName },
     {
-      label: "Dates",
+      label: "When",
       value: [...new Set([competition.startDate, competition.endDate])]
         .map(formatDate)
         .join(" to\n"),

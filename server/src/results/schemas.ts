@@ -1,6 +1,7 @@
 import { z } from "zod";
 import {
   createOptionalField,
+  createPatchSchema,
   freeTextSchema,
   idSchema,
   instantSchema,
@@ -53,6 +54,8 @@ export const resultInputSchema = z.object({
     .default([]),
 });
 export type ResultInput = z.infer<typeof resultInputSchema>;
+
+export const resultChangesSchema = createPatchSchema(resultInputSchema);
 
 export const resultItemInputSchema = resultInputSchema.extend({
   entryId: idSchema,
