@@ -52,6 +52,17 @@ describe("signing in", () => {
     });
   });
 
+  test("successes do not count towards the limit", async () => {
+    const { submitPassword } = await arrangePassword();
+    for (let attempt = 0; attempt < 10; attempt++) {
+      await submitPassword(PASSWORD);
+    }
+
+    const response = await submitPassword(PASSWORD);
+
+    expect(response.status).toBe(201);
+  });
+
   test("10 failures block the password but not a code", async () => {
     const { server, submitPassword } = await arrangePassword();
     for (let attempt = 0; attempt < 10; attempt++) {

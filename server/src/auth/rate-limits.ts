@@ -5,6 +5,7 @@ import { parseInput } from "../http/errors.ts";
 import { emailSchema } from "../http/fields.ts";
 import {
   limitFailuresByAddress,
+  limitFailuresByKey,
   limitRequestsByKey,
 } from "../http/rate-limit.ts";
 
@@ -20,7 +21,7 @@ export function limitCodesByEmail(): RequestHandler {
 
 /** A code limits its own attempts, so an account that this locks can still sign in by code. */
 export function limitPasswordFailuresByEmail(): RequestHandler {
-  const limiter = limitRequestsByKey(
+  const limiter = limitFailuresByKey(
     { limit: 10, windowMinutes: 15 },
     getEmail,
   );

@@ -4,6 +4,11 @@ import {
   createTestUser,
   postJson,
 } from "../../test/support/factories.ts";
+import {
+  arrangeCompetition,
+  createPaidOrder,
+  withdrawEntry,
+} from "../../test/support/orders.ts";
 import { startTestServer } from "../../test/support/server.ts";
 
 async function arrangeUser() {
@@ -28,13 +33,11 @@ describe("POST /profiles", () => {
     const { server, user } = await arrangeUser();
     const otherPerformer = await createPerformer(createTestUser(server));
 
-    const response = await user.client
-      .post("/profiles")
-      .send({
-        kind: "group",
-        name: "Juniors",
-        memberProfileIds: [otherPerformer.id],
-      });
+    const response = await user.client.post("/profiles").send({
+      kind: "group",
+      name: "Juniors",
+      memberProfileIds: [otherPerformer.id],
+    });
 
     expect(response.status).toBe(404);
   });
@@ -91,6 +94,43 @@ describe("PATCH /profiles/:id", () => {
 });
 
 describe("DELETE /profiles/:id", () => {
+  test("refuses a performer with a paid entry", async () => {
+    const { entrant, section } = await arrangeCompetition();
+    await createPaidOrder(entrant, [section]);
+
+    const response = await entrant.client.delete(
+      `/profiles/${entrant.performer.id}`,
+    );
+
+    expect(response.body).toMatchObject({
+      code: "profile_has_entries",
+      details: { statuses: ["paid"] },
+    });
+  });
+
+  test("accepts a performer whose entries are withdrawn", async () => {
+    const { entrant, section } = await arrangeCompetition();
+    const order = await createPaidOrder(entrant, [section]);
+    await withdrawEntry(entrant, order.entries[0]);
+
+    const response = await entrant.client.delete(
+      `/profiles/${entrant.performer.id}`,
+    );
+
+    expect(response.status).toBe(204);
+  });
+
+  test("returns 404 for another account's profile", async () => {
+    const { server, user } = await arrangeUser();
+    const profile = await createPerformer(user);
+
+    const response = await createTestUser(server).client.delete(
+      `/profiles/${profile.id}`,
+    );
+
+    expect(response.status).toBe(404);
+  });
+
   test("removes the performer from its groups", async () => {
     const { user } = await arrangeUser();
     const performer = await createPerformer(user);
