@@ -1,6 +1,7 @@
 import { getInstant } from "../../clock.ts";
 import type { Competition } from "../../competitions/schemas.ts";
 import type { Context } from "../../context.ts";
+import { runWithGroupCommit } from "../../database/group-commit.ts";
 import { createId } from "../../database/id.ts";
 import { upsertEntry, type EntryRecord } from "../../entries/repository.ts";
 import { getHost } from "../../hosts/service.ts";
@@ -15,14 +16,15 @@ import { mailConfirmation } from "../messages.ts";
 import { listPendingPayments } from "../payment/repository.ts";
 import { getHostTax, priceLines } from "../pricing.ts";
 import { insertOrder, type OrderRecord } from "../repository.ts";
-import type { OrderLine } from "../schemas.ts";
-import { getOrderRecord, getUserOrderRecord } from "../service.ts";
+import type { Order, OrderLine } from "../schemas.ts";
+import { getOrderRecord, getUserOrderRecord, toOrder } from "../service.ts";
 import {
   confirmOrder,
   failOrder,
   HOLD_MINUTES,
   reserveOrderItems,
   runOrderTransaction,
+  expireHoldsAndInvites,
 } from "../transitions.ts";
 
 /** An order that has passed every check and is not yet stored. */
@@ -143,7 +145,7 @@ export function storeOrder(context: Context, plan: OrderPlan): OrderRecord {
   return paidOrder;
 }
 
-/** Checks and stores an order in one transaction. A repeated request returns its first order. */
+/** Checks and stores an order atomically. A repeated request returns its first order. */
 export function placeOrder(
   context: Context,
   request: IdempotentRequest,
@@ -156,4 +158,17 @@ export function placeOrder(
     saveResultId(context, request, order.id);
     return order;
   });
+}
+
+/** Entries open at a fixed minute, so orders arrive in bursts, and each burst shares a commit. */
+export function placeOrderWithGroupCommit(
+  context: Context,
+  request: IdempotentRequest,
+  createPlan: () => OrderPlan,
+): Promise<Order> {
+  // Inside the group, a refused order would roll this expiry back.
+  expireHoldsAndInvites(context);
+  return runWithGroupCommit(context.database, () =>
+    toOrder(context, placeOrder(context, request, createPlan)),
+  );
 }

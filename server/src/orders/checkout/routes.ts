@@ -1,6 +1,8 @@
+import type { RequestHandler } from "express";
 import type { Context } from "../../context.ts";
 import { entrySchema } from "../../entries/schemas.ts";
 import { createListSchema, idParamsSchema } from "../../http/fields.ts";
+import { limitFailuresByKey } from "../../http/rate-limit.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
 import { appliedCodeSchema } from "../codes/schemas.ts";
 import { describeRequest } from "../idempotency.ts";
@@ -19,9 +21,23 @@ import {
 import { toOrder } from "../service.ts";
 import { checkCodes, planEntryOrder, quoteEntryOrder } from "./entry-orders.ts";
 import { planExtrasOrder } from "./extra-orders.ts";
-import { placeOrder } from "./placement.ts";
+import { placeOrderWithGroupCommit } from "./placement.ts";
 import { planTicketOrder } from "./ticket-orders.ts";
 import { acceptInvite, joinWaitlist } from "./waitlist-orders.ts";
+
+/** Limits an account's refused requests that carry codes, so that codes cannot be guessed. */
+function limitCodeGuesses(): RequestHandler[] {
+  const limitFailures = limitFailuresByKey(
+    { limit: 200, windowMinutes: 15 },
+    (request) => request.res?.locals.caller.userId,
+  );
+  return [
+    (request, response, next) =>
+      request.body?.codes?.length > 0
+        ? limitFailures(request, response, next)
+        : next(),
+  ];
+}
 
 /** An instalment may have paid the order since the app last read it. */
 async function refreshReplacedOrder(
@@ -41,6 +57,7 @@ export const checkoutRoutes: Route[] = [
     security: "userSession",
     params: idParamsSchema,
     body: codeCheckInputSchema,
+    createMiddleware: limitCodeGuesses,
     response: createListSchema(appliedCodeSchema),
     handler: (context, { userId, params, body }) => ({
       items: checkCodes(context, userId, params.id, body),
@@ -53,6 +70,7 @@ export const checkoutRoutes: Route[] = [
     path: "/orders/quote",
     security: "userSession",
     body: quoteInputSchema,
+    createMiddleware: limitCodeGuesses,
     response: quoteSchema,
     handler: (context, { userId, body }) =>
       quoteEntryOrder(context, userId, body),
@@ -65,15 +83,17 @@ export const checkoutRoutes: Route[] = [
     security: "userSession",
     headers: idempotencyHeadersSchema,
     body: orderInputSchema,
+    createMiddleware: limitCodeGuesses,
     status: 201,
     response: orderSchema,
     async handler(context, input) {
       const { userId, body } = input;
       await refreshReplacedOrder(context, userId, body.replacesOrderId);
-      const order = placeOrder(context, describeRequest(userId, input), () =>
-        planEntryOrder(context, userId, body),
+      return placeOrderWithGroupCommit(
+        context,
+        describeRequest(userId, input),
+        () => planEntryOrder(context, userId, body),
       );
-      return toOrder(context, order);
     },
   }),
   defineRoute({
@@ -89,10 +109,11 @@ export const checkoutRoutes: Route[] = [
     async handler(context, input) {
       const { userId, body } = input;
       await refreshReplacedOrder(context, userId, body.replacesOrderId);
-      const order = placeOrder(context, describeRequest(userId, input), () =>
-        planTicketOrder(context, userId, body),
+      return placeOrderWithGroupCommit(
+        context,
+        describeRequest(userId, input),
+        () => planTicketOrder(context, userId, body),
       );
-      return toOrder(context, order);
     },
   }),
   defineRoute({
@@ -108,10 +129,11 @@ export const checkoutRoutes: Route[] = [
     response: orderSchema,
     handler(context, input) {
       const { userId, params, body } = input;
-      const order = placeOrder(context, describeRequest(userId, input), () =>
-        planExtrasOrder(context, userId, params.id, body.extras),
+      return placeOrderWithGroupCommit(
+        context,
+        describeRequest(userId, input),
+        () => planExtrasOrder(context, userId, params.id, body.extras),
       );
-      return toOrder(context, order);
     },
   }),
   defineRoute({
@@ -122,6 +144,7 @@ export const checkoutRoutes: Route[] = [
     security: "userSession",
     params: idParamsSchema,
     body: waitlistInputSchema,
+    createMiddleware: limitCodeGuesses,
     status: 201,
     response: entrySchema,
     handler: (context, { userId, params, body }) =>

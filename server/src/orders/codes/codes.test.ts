@@ -130,6 +130,17 @@ describe("POST /competitions/:id/code-checks", () => {
   );
 });
 
+test("an account that guesses 200 wrong codes is rate-limited", async () => {
+  const { competition, entrant } = await arrangeCompetition();
+  const guessCode = () =>
+    entrant.client
+      .post(`/competitions/${competition.id}/code-checks`)
+      .send({ codes: ["GUESS"] });
+  for (let index = 0; index < 200; index += 1) await guessCode().expect(400);
+
+  expect((await guessCode()).status).toBe(429);
+});
+
 describe("a code with one use", () => {
   const codes = ["STUDIO10"];
 

@@ -58,10 +58,6 @@ export function buildTotals(order: OrderRecord): PdfBlock {
     addRow("Subtotal", subtotalMinor);
     addRow(discountLine.description, discountLine.amountMinor);
   }
-  if (order.creditedMinor > 0) {
-    addRow("First invoiced", totalMinor + order.creditedMinor);
-    addRow("Credit for withdrawals", -order.creditedMinor);
-  }
   addRow(`Total (${currency})`, totalMinor, true);
   if (taxLabel === "VAT") addRow("Total excluding VAT", totalMinor - taxMinor);
   if (taxLabel) {
@@ -75,4 +71,17 @@ export function buildTotals(order: OrderRecord): PdfBlock {
     addRow("Still to pay", getOutstandingMinor(order), true);
   }
   return { kind: "totals", totals };
+}
+
+export function buildCreditNote(order: OrderRecord): PdfBlock[] {
+  const { creditedMinor, totalMinor, currency } = order;
+  if (creditedMinor === 0) return [];
+  const firstTotal = formatMoney(totalMinor + creditedMinor, currency);
+  return [
+    {
+      kind: "paragraph",
+      isMuted: true,
+      text: `First invoiced at ${firstTotal}. ${formatMoney(creditedMinor, currency)} was credited for withdrawn entries, which are no longer listed.`,
+    },
+  ];
 }

@@ -9,7 +9,7 @@ import { getPageSize } from "../../pdf/render.ts";
 import { listPayments, listRefunds } from "../payment/repository.ts";
 import type { OrderRecord, Parties } from "../repository.ts";
 import { getOutstandingMinor } from "../service.ts";
-import { buildLineTable, buildTotals } from "./pdf-lines.ts";
+import { buildCreditNote, buildLineTable, buildTotals } from "./pdf-lines.ts";
 
 const TAX_NUMBER_LABELS: Record<Country, string> = {
   NZ: "GST number",
@@ -78,6 +78,7 @@ function buildDocument(
     blocks: [
       { kind: "facts", facts: [...partyFacts, ...document.facts] },
       ...document.summary,
+      ...buildCreditNote(order),
       buildLineTable(order),
       buildTotals(order),
       ...(document.appendix ?? []),

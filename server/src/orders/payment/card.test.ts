@@ -35,11 +35,12 @@ async function arrangeOrder(
 
 /** The gateway's next call never answers, either before or after it takes the money. */
 function simulateTimeout(
-  { payments }: TestServer,
+  { context, payments }: TestServer,
   { isCharged }: { isCharged: boolean },
 ) {
   const { createPayment } = payments;
   payments.timeoutMs = 50;
+  context.logger.level = "silent";
   vi.spyOn(payments, "createPayment").mockImplementationOnce(
     async (...input) => {
       if (isCharged) await createPayment(...input);

@@ -1,0 +1,50 @@
+import type { Database } from "./database.ts";
+
+/** Bounds how long one transaction blocks the event loop. */
+const MAX_TASKS_PER_COMMIT = 100;
+
+interface Task {
+  /** Returns the function that settles the task's promise, for after the commit. */
+  run(): () => void;
+  reject(error: unknown): void;
+}
+
+const queuesByDatabase = new WeakMap<Database, Task[]>();
+
+/**
+ * Like `database.transaction`, but the calls of one event-loop turn share a commit, and so one
+ * disk sync. Each `work` has its own savepoint. The promise settles only after the commit.
+ */
+export function runWithGroupCommit<Result>(
+  database: Database,
+  work: () => Result,
+): Promise<Result> {
+  const queue = queuesByDatabase.get(database) ?? [];
+  queuesByDatabase.set(database, queue);
+  return new Promise((resolve, reject) => {
+    function run(): () => void {
+      try {
+        const result = database.transaction(work);
+        return () => resolve(result);
+      } catch (error) {
+        // After an error such as a full disk, SQLite has rolled back the whole group.
+        if (!database.connection.inTransaction) throw error;
+        return () => reject(error);
+      }
+    }
+
+    queue.push({ run, reject });
+    if (queue.length === 1) setImmediate(commitNextGroup, database, queue);
+  });
+}
+
+function commitNextGroup(database: Database, queue: Task[]): void {
+  const tasks = queue.splice(0, MAX_TASKS_PER_COMMIT);
+  if (queue.length > 0) setImmediate(commitNextGroup, database, queue);
+  try {
+    const settlers = database.transaction(() => tasks.map(({ run }) => run()));
+    for (const settle of settlers) settle();
+  } catch (error) {
+    for (const { reject } of tasks) reject(error);
+  }
+}
