@@ -1,0 +1,3 @@
+export default function AlertStatusPill(): null {
+  return null;
+}

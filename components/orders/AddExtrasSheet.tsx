@@ -1,0 +1,6 @@
+export default function AddExtrasSheet(_props: {
+  entryId: string;
+  onClose(): void;
+}): null {
+  return null;
+}

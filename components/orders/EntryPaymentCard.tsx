@@ -1,0 +1,3 @@
+export default function EntryPaymentCard(_props: { entryId: string }): null {
+  return null;
+}

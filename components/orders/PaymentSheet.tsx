@@ -1,0 +1,7 @@
+export default function PaymentSheet(_props: {
+  orderId: string;
+  onClose(): void;
+  onPaid?(): void;
+}): null {
+  return null;
+}

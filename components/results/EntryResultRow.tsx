@@ -1,0 +1,6 @@
+export default function EntryResultRow(_props: {
+  entryId: string;
+  competitionId: string;
+}): null {
+  return null;
+}

@@ -1,0 +1,47 @@
+import type { ErrorBoundaryProps } from "expo-router";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import Button from "@/components/ui/Button";
+import EmptyState from "@/components/ui/EmptyState";
+import { useRuntime } from "@/lib/runtime";
+import { createThemedStyles, spacing } from "@/lib/theme";
+
+export default function ErrorScreen({
+  retry,
+}: ErrorBoundaryProps): ReactElement {
+  const styles = useStyles();
+  const { queryClient } = useRuntime();
+
+  // A cached response that a screen cannot render would fail again on every retry.
+  function reloadData(): void {
+    queryClient.removeQueries();
+    void retry();
+  }
+
+  return (
+    <View style={styles.page}>
+      <EmptyState
+        icon="error"
+        tone="danger"
+        title="Something went wrong"
+        message="Your entries and drafts are safe. If trying again doesn’t help, reload everything while you’re online."
+      >
+        <Button label="Try again" onPress={retry} />
+        <Button
+          label="Reload everything"
+          variant="secondary"
+          onPress={reloadData}
+        />
+      </EmptyState>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  page: {
+    flex: 1,
+    justifyContent: "center",
+    padding: spacing.lg,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { createThemedStyles, spacing } from "@/lib/theme";
+
+/** The main action, fixed under the scrolling content of a screen or a sheet. */
+export default function ActionBar({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.bar}>{children}</View>;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

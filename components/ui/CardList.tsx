@@ -1,0 +1,29 @@
+import {
+  Children,
+  Fragment,
+  isValidElement,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import Card from "./Card";
+import Divider from "./Divider";
+
+/** A card with a divider between its rows. For a long list, use CardSegment in a FlashList. */
+export default function CardList({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Card>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+    </Card>
+  );
+}

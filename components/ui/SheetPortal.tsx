@@ -1,0 +1,34 @@
+import { useIsFocused } from "expo-router";
+import { createContext, use, type ReactElement, type ReactNode } from "react";
+import { Portal } from "react-native-portalize";
+
+const IsInsidePortalContext = createContext(false);
+
+/**
+ * Renders `children` above the tabs while the calling screen is focused. Portalize delivers new
+ * props a render late, which scrambles typing, so the state of any text input must live inside.
+ */
+export default function SheetPortal({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  return use(IsInsidePortalContext) ? (
+    children
+  ) : (
+    <FocusedPortal>{children}</FocusedPortal>
+  );
+}
+
+function FocusedPortal({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement | null {
+  if (!useIsFocused()) return null;
+  return (
+    <Portal>
+      <IsInsidePortalContext value>{children}</IsInsidePortalContext>
+    </Portal>
+  );
+}

@@ -1,0 +1,78 @@
+import { useAtom } from "jotai";
+import { useEffect, type ReactElement } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import {
+  createThemedStyles,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from "@/lib/theme";
+import { toastAtom } from "@/lib/toast";
+import Text from "./Text";
+import Touchable from "./Touchable";
+
+const VISIBLE_DURATION_MS = 5000;
+const TAB_BAR_CLEARANCE = 76;
+
+/** Shows the latest message passed to `useShowToast`. Mount it once, above the sheets. */
+export default function Toast(): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useAtom(toastAtom);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), VISIBLE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast, setToast]);
+
+  if (!toast) return null;
+
+  function runAction(): void {
+    setToast(null);
+    toast?.action?.onPress();
+  }
+
+  return (
+    <View
+      style={[
+        styles.toast,
+        !toast.action && styles.passive,
+        { bottom: insets.bottom + TAB_BAR_CLEARANCE },
+      ]}
+    >
+      <Text variant="label" color="background" style={styles.message}>
+        {toast.message}
+      </Text>
+      {toast.action && (
+        <Touchable onPress={runAction} style={styles.action}>
+          <Text variant="bodyStrong" color="accentTint">
+            {toast.action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  toast: {
+    position: "absolute",
+    left: spacing.lg,
+    right: spacing.lg,
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: radii.control,
+    backgroundColor: colors.text,
+    boxShadow: "0 6px 20px rgba(0, 0, 0, 0.25)",
+  },
+  passive: { pointerEvents: "none" },
+  message: { flex: 1, padding: spacing.lg },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: "center",
+    paddingHorizontal: spacing.lg,
+  },
+}));

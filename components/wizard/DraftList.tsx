@@ -1,0 +1,3 @@
+export default function DraftList(): null {
+  return null;
+}

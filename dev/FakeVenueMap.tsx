@@ -1,0 +1,3 @@
+export default function FakeVenueMap(): null {
+  return null;
+}

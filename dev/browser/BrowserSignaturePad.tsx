@@ -1,0 +1,3 @@
+export default function BrowserSignaturePad(): null {
+  return null;
+}

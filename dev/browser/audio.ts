@@ -1,0 +1,3 @@
+export function createBrowserAudio(): object {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createFakeCardTokenizer(): object {
+  return {};
+}

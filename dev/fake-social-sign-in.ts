@@ -1,0 +1,3 @@
+export function createFakeSocialSignIn(): object {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function useAttentionCount(): number {
+  return 0;
+}

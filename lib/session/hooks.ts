@@ -1,0 +1,71 @@
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { atom, useAtomValue, useStore } from "jotai";
+import { useCallback, useEffect } from "react";
+import { readResponse } from "@/lib/api/client";
+import type { Schemas } from "@/lib/api/types";
+import { navigateBack } from "@/lib/navigation";
+import { useApi, useRuntime } from "@/lib/runtime";
+import {
+  isSessionExpiredAtom,
+  sessionAtom,
+  startSession,
+  USER_QUERY_KEY,
+  type Session,
+} from "./session";
+
+/** What a guest was trying to do when Sign In opened. */
+const pendingActionAtom = atom<{ run?: () => void }>({});
+
+export function useSession(): Session | null {
+  return useAtomValue(sessionAtom);
+}
+
+export function useIsSignedIn(): boolean {
+  return useSession() !== null;
+}
+
+export function useUser(): UseQueryResult<Schemas["User"]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: USER_QUERY_KEY,
+    queryFn: () => readResponse(api.GET("/me")),
+    enabled: useIsSignedIn(),
+  });
+}
+
+/** Returns a function that runs `action` now for a signed-in user, and after Sign In for a guest. */
+export function useRequireSession(): (action?: () => void) => void {
+  const store = useStore();
+  return useCallback(
+    (action) => {
+      if (store.get(sessionAtom)) return action?.();
+      store.set(pendingActionAtom, { run: action });
+      router.navigate("/sign-in");
+    },
+    [store],
+  );
+}
+
+/** For the Sign In screen: returns a function that starts the session and resumes the guest's action. */
+export function useCompleteSignIn(): (session: Schemas["Session"]) => void {
+  const runtime = useRuntime();
+  const store = useStore();
+  // Leaving Sign In as a guest abandons the action.
+  useEffect(() => () => store.set(pendingActionAtom, {}), [store]);
+
+  return (session) => {
+    const pendingAction = store.get(pendingActionAtom);
+    startSession(runtime, session);
+    navigateBack();
+    pendingAction.run?.();
+  };
+}
+
+/** Opens Sign In above the current screen when the server refuses the token. Mount it once. */
+export function useSignInOnExpiry(): void {
+  const isSessionExpired = useAtomValue(isSessionExpiredAtom);
+  useEffect(() => {
+    if (isSessionExpired) router.navigate("/sign-in");
+  }, [isSessionExpired]);
+}

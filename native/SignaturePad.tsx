@@ -1,0 +1,3 @@
+export default function SignaturePad(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function VenueMap(): null {
+  return null;
+}

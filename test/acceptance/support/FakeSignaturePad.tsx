@@ -1,0 +1,3 @@
+export default function FakeSignaturePad(): null {
+  return null;
+}

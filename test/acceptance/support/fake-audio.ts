@@ -1,0 +1,3 @@
+export function createFakeAudio(): object {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createNodeFileTransfer(): object {
+  return {};
+}

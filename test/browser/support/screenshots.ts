@@ -1,0 +1,32 @@
+import path from "node:path";
+import type { Page } from "@playwright/test";
+import { expect, findAccessibilityViolations } from "./fixtures";
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../../screenshots");
+const RENDER_DELAY_MS = 250;
+
+const VARIANTS = [
+  { colorScheme: "dark", width: 320, height: 640 },
+  { colorScheme: "light", width: 320, height: 640 },
+  { colorScheme: "dark", width: 390, height: 844 },
+  { colorScheme: "light", width: 390, height: 844 },
+] as const;
+
+/** Saves `<name>.<scheme>-<width>.png` for each variant, and checks both schemes with axe. */
+export async function captureState(page: Page, name: string) {
+  for (const { colorScheme, width, height } of VARIANTS) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width, height });
+    await page.waitForTimeout(RENDER_DELAY_MS);
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, `${name}.${colorScheme}-${width}.png`),
+    });
+    if (width === 390)
+      expect
+        .soft(
+          await findAccessibilityViolations(page),
+          `${name}, ${colorScheme}`,
+        )
+        .toEqual([]);
+  }
+}
