@@ -1,0 +1,148 @@
+import type { ReactElement } from "react";
+import ActionBar from "@/components/ui/ActionBar";
+import Button from "@/components/ui/Button";
+import ErrorNotice from "@/components/ui/ErrorNotice";
+import Notice from "@/components/ui/Notice";
+import ScrollContent from "@/components/ui/ScrollContent";
+import Sheet from "@/components/ui/Sheet";
+import TextField from "@/components/ui/TextField";
+import { useIsOnline } from "@/lib/api/connectivity";
+import { useNow } from "@/lib/clock";
+import { formatEntrants } from "@/lib/entries/labels";
+import { useEditEntry, type Entry } from "@/lib/entries/queries";
+import { canPrepare } from "@/lib/entries/readiness";
+import {
+  hasUnsavedAnswers,
+  hasUnsavedTitle,
+  useUnsavedEdits,
+} from "@/lib/entries/unsaved-edits";
+import { joinParts } from "@/lib/text";
+import { useShowToast } from "@/lib/toast";
+
+interface EditEntrySheetProps {
+  entry: Entry;
+  /** The field that takes the keyboard: the title, or the first unanswered question. */
+  focus: "title" | "questions";
+  onClose(): void;
+}
+
+export default function EditEntrySheet(
+  props: EditEntrySheetProps,
+): ReactElement {
+  const { entry, onClose } = props;
+  return (
+    <Sheet
+      title={
+        entry.section.questions.length > 0
+          ? "Title and host questions"
+          : "Performance title"
+      }
+      overline={joinParts(formatEntrants(entry), entry.section.name)}
+      onClose={onClose}
+    >
+      <EntryForm {...props} />
+    </Sheet>
+  );
+}
+
+function EntryForm({
+  entry,
+  focus,
+  onClose,
+}: EditEntrySheetProps): ReactElement {
+  const isOnline = useIsOnline();
+  const showToast = useShowToast();
+  const canAddAnswers = canPrepare(entry, useNow());
+  const [edits, setEdits] = useUnsavedEdits(entry.id);
+  const edit = useEditEntry(entry.id);
+  const hasChanges =
+    hasUnsavedTitle(entry, edits) || hasUnsavedAnswers(entry, edits);
+  const unansweredQuestions = entry.section.questions.filter(
+    ({ id }) => !entry.answers[id],
+  );
+  const focusedQuestion =
+    unansweredQuestions.find(({ required }) => required) ??
+    unansweredQuestions[0];
+
+  function saveEdits(): void {
+    if (!hasChanges) return onClose();
+    edit.mutate(edits, {
+      onSuccess() {
+        setEdits(undefined);
+        showToast({ message: "Saved" });
+        onClose();
+      },
+    });
+  }
+
+  return (
+    <>
+      <ScrollContent>
+        {!entry.isEditable && canAddAnswers && (
+          <Notice
+            icon="lock"
+            message="The competition has started. Ask the host to change the title or an answer you’ve given."
+          />
+        )}
+        <TextField
+          label="Performance title"
+          value={edits.title ?? entry.title ?? ""}
+          onChangeText={(title) => setEdits({ ...edits, title })}
+          hint="Shown in the schedule and the results."
+          readOnly={!entry.isEditable}
+          autoFocus={entry.isEditable && focus === "title"}
+          autoCapitalize="words"
+          maxLength={200}
+          enterKeyHint="done"
+        />
+        {entry.section.questions.map(({ id, text, required }) => (
+          <TextField
+            key={id}
+            label={required ? text : `${text} (optional)`}
+            value={edits.answers?.[id] ?? entry.answers[id] ?? ""}
+            onChangeText={(answer) =>
+              setEdits({
+                ...edits,
+                answers: { ...edits.answers, [id]: answer },
+              })
+            }
+            readOnly={
+              !canAddAnswers ||
+              (!entry.isEditable && Boolean(entry.answers[id]))
+            }
+            autoFocus={
+              canAddAnswers &&
+              focus === "questions" &&
+              id === focusedQuestion?.id
+            }
+            maxLength={20_000}
+            multiline
+          />
+        ))}
+        <ErrorNotice error={edit.error} />
+        {hasChanges && (
+          <Button
+            label="Discard changes"
+            variant="plainDanger"
+            isCompact
+            onPress={() => setEdits(undefined)}
+          />
+        )}
+      </ScrollContent>
+      {canAddAnswers && (
+        <ActionBar>
+          <Button
+            label="Save"
+            isLoading={edit.isPending}
+            disabledReason={
+              isOnline
+                ? null
+                : "You’re offline. What you type stays here until you can save."
+            }
+            onPress={saveEdits}
+          />
+        </ActionBar>
+      )}
+    </>
+  );
+}

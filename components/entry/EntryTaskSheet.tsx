@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import AddExtrasSheet from "@/components/orders/AddExtrasSheet";
+import MusicSheet from "@/components/uploads/MusicSheet";
+import WaiverSheet from "@/components/waivers/WaiverSheet";
+import { useEntry } from "@/lib/entries/queries";
+import EditEntrySheet from "./EditEntrySheet";
+import WithdrawSheet from "./WithdrawSheet";
+
+export type EntryTask =
+  "music" | "title" | "questions" | "waiver" | "extras" | "withdrawal";
+
+interface EntryTaskSheetProps {
+  entryId: string;
+  task: EntryTask;
+  onClose(): void;
+}
+
+/** The sheet that completes one task. Entry Detail and Needs Your Attention open the same ones. */
+export default function EntryTaskSheet({
+  entryId,
+  task,
+  onClose,
+}: EntryTaskSheetProps): ReactElement | null {
+  const entry = useEntry(entryId).data;
+  if (!entry) return null;
+  switch (task) {
+    case "music":
+      return <MusicSheet entry={entry} onClose={onClose} />;
+    case "title":
+    case "questions":
+      return <EditEntrySheet entry={entry} focus={task} onClose={onClose} />;
+    case "waiver":
+      return (
+        entry.waiver && (
+          <WaiverSheet entry={entry} waiver={entry.waiver} onClose={onClose} />
+        )
+      );
+    case "extras":
+      return <AddExtrasSheet entryId={entryId} onClose={onClose} />;
+    case "withdrawal":
+      return entry.isWithdrawable ? (
+        <WithdrawSheet entry={entry} onClose={onClose} />
+      ) : null;
+  }
+}

@@ -1,0 +1,117 @@
+import { formatShortNames } from "@/lib/entries/labels";
+import { formatMoney } from "@/lib/money";
+import { formatCount, joinParts } from "@/lib/text";
+import { formatDate, getDateInZone } from "@/lib/time";
+import type { AttentionItem } from "./queries";
+
+type ItemOfKind<Kind> = Extract<AttentionItem, { kind: Kind }>;
+
+interface AttentionWording {
+  title: string;
+  subtitle: string;
+  isUrgent: boolean;
+}
+
+export function describeAttentionItem(
+  item: AttentionItem,
+  now: number,
+): AttentionWording {
+  switch (item.kind) {
+    case "invite":
+      return {
+        title: `A place opened up for ${formatShortNames(item)}`,
+        subtitle: joinParts(
+          item.sectionName,
+          `accept within ${formatTimeLeft(item, now)}`,
+        ),
+        isUrgent: true,
+      };
+    case "payment":
+      return describePayment(item, now);
+    case "music":
+      return {
+        title: `Add ${formatOwner(item)} music`,
+        subtitle: joinParts(item.sectionName, formatDueDate(item, now)),
+        isUrgent: isOverdue(item, now),
+      };
+    case "questions":
+      return {
+        title: `Answer ${formatCount(item.unansweredCount, "question")} for ${formatShortNames(item)}`,
+        subtitle: joinParts(item.sectionName, item.competitionName),
+        isUrgent: isOverdue(item, now),
+      };
+    case "waiver":
+      return describeWaiver(item, now);
+  }
+}
+
+function describePayment(
+  item: ItemOfKind<"payment">,
+  now: number,
+): AttentionWording {
+  const amount = formatMoney(item.outstandingMinor, item.currency);
+  if (item.invoiceNumber) {
+    return {
+      title: `Pay your ${amount} invoice`,
+      subtitle: joinParts(item.competitionName, formatDueDate(item, now)),
+      isUrgent: isOverdue(item, now),
+    };
+  }
+  return {
+    title: `Pay ${amount} to finish your order`,
+    subtitle: joinParts(
+      item.competitionName,
+      `held for ${formatTimeLeft(item, now)}`,
+    ),
+    isUrgent: true,
+  };
+}
+
+function describeWaiver(
+  item: ItemOfKind<"waiver">,
+  now: number,
+): AttentionWording {
+  const waiver = `${formatOwner(item)} waiver`;
+  if (item.hasMailFailed) {
+    return {
+      title: `Resend ${waiver}`,
+      subtitle: `Not sent to ${item.signerEmail}`,
+      isUrgent: true,
+    };
+  }
+  const isUrgent = isOverdue(item, now);
+  if (item.signerEmail) {
+    return {
+      title: `Waiting for ${waiver}`,
+      subtitle: `Sent to ${item.signerEmail}`,
+      isUrgent,
+    };
+  }
+  return { title: `Sign ${waiver}`, subtitle: item.competitionName, isUrgent };
+}
+
+/** `Mia’s`, `James’s`, and `Juniors’` for a group with a plural name. */
+function formatOwner(item: ItemOfKind<"music" | "waiver">): string {
+  const names = formatShortNames(item);
+  const isPlural =
+    names.endsWith(" others") ||
+    (names.endsWith("s") && item.performerIds.length > item.profiles.length);
+  return isPlural ? `${names}’` : `${names}’s`;
+}
+
+function isOverdue({ dueAt }: AttentionItem, now: number): boolean {
+  return Date.parse(dueAt) <= now;
+}
+
+function formatDueDate(item: AttentionItem, now: number): string {
+  const date = formatDate(getDateInZone(item.dueAt, item.timeZone));
+  return isOverdue(item, now) ? `was due ${date}` : `due ${date}`;
+}
+
+/** Rounds down, so that it never promises more time than is left. */
+function formatTimeLeft({ dueAt }: AttentionItem, now: number): string {
+  const minutes = Math.max(1, Math.floor((Date.parse(dueAt) - now) / 60_000));
+  return minutes < 120
+    ? formatCount(minutes, "minute")
+    : formatCount(Math.floor(minutes / 60), "hour");
+}

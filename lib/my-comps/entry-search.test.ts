@@ -1,0 +1,23 @@
+import { buildEntry } from "@/test/support/entry-builder";
+import { createEntrySearch } from "./entry-search";
+
+test("matches words across name and title, ignoring accents", () => {
+  const searchEntries = createEntrySearch([
+    buildEntry({ id: "first", title: "Pōkarekare" }),
+    buildEntry({ id: "second" }),
+  ]);
+
+  expect(searchEntries("mia pokare").map(({ id }) => id)).toEqual(["first"]);
+});
+
+test("lists invited entries first and withdrawn ones last", () => {
+  const searchEntries = createEntrySearch(
+    ["withdrawn", "paid", "invited"].map((status) => buildEntry({ status })),
+  );
+
+  expect(searchEntries("").map(({ status }) => status)).toEqual([
+    "invited",
+    "paid",
+    "withdrawn",
+  ]);
+});

@@ -1,0 +1,73 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+import { readResponse } from "@/lib/api/client";
+import { describeError } from "@/lib/api/error-messages";
+import type { Schemas } from "@/lib/api/types";
+import { editEntry } from "@/lib/entries/queries";
+import { useApi, useRuntime } from "@/lib/runtime";
+import { useShowToast } from "@/lib/toast";
+import type { UploadTarget } from "./entry-upload";
+import { FILE_SLOTS, type SlotPurpose } from "./slots";
+
+export function useEarlierUploads(
+  purpose: SlotPurpose,
+): UseQueryResult<Schemas["StoredFile"][]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ["user", "entries", "uploads", purpose],
+    queryFn: async () =>
+      (
+        await readResponse(
+          api.GET("/files", { params: { query: { purpose } } }),
+        )
+      ).items,
+    meta: { isTransient: true },
+  });
+}
+
+export function useCreatePairingCode(
+  entryId: string,
+): UseMutationResult<Schemas["PairingCode"], Error, void> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: () =>
+      readResponse(
+        api.POST("/entries/{id}/pairing-codes", {
+          params: { path: { id: entryId } },
+        }),
+      ),
+  });
+}
+
+/** Detaches a file from its entry and offers Undo. The server keeps a detached file for reuse. */
+export function useRemoveFile({
+  entryId,
+  purpose,
+}: UploadTarget): UseMutationResult<void, Error, string> {
+  const runtime = useRuntime();
+  const showToast = useShowToast();
+  const { idField, heading } = FILE_SLOTS[purpose];
+
+  function showError(error: Error): void {
+    showToast({ message: describeError(error) });
+  }
+
+  return useMutation({
+    mutationFn: () => editEntry(runtime, entryId, { [idField]: null }),
+    onSuccess(_result, fileId) {
+      const restoreFile = (): void =>
+        void editEntry(runtime, entryId, { [idField]: fileId }).catch(
+          showError,
+        );
+      showToast({
+        message: `${heading} removed`,
+        action: { label: "Undo", onPress: restoreFile },
+      });
+    },
+    onError: showError,
+  });
+}
