@@ -1,0 +1,19 @@
+import type { ReactElement } from "react";
+import type { TextInputProps } from "react-native";
+import TextField from "@/components/ui/TextField";
+
+export default function EmailField(
+  props: TextInputProps & { error: string | null },
+): ReactElement {
+  return (
+    <TextField
+      label="Email"
+      placeholder="you@example.com"
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
