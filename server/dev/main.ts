@@ -35,6 +35,6 @@ console.log(`Sidestage dev server listening on ${server.url}
   Empty account             ${EMPTY_ACCOUNT_EMAIL}, same password
   Host key                  ${DEV_HOST_KEY}`);
 
-for (const signal of ["SIGINT", "SIGTERM"]) {
-  process.once(signal, () => void server.stop());
+for (const eventName of ["SIGINT", "SIGTERM", "disconnect"]) {
+  process.once(eventName, () => void server.stop());
 }

@@ -13,7 +13,6 @@ import { routes as competitionHostRoutes } from "./competitions/host-routes.ts";
 import { routes as competitionRoutes } from "./competitions/routes.ts";
 import type { Context, Dependencies, Job } from "./context.ts";
 import { routes as entryHostRoutes } from "./entries/host-routes.ts";
-import { jobs as entryJobs } from "./entries/jobs.ts";
 import { routes as entryRoutes } from "./entries/routes.ts";
 import { routes as favouriteRoutes } from "./favourites/routes.ts";
 import { routes as fileHostRoutes } from "./files/host-routes.ts";
@@ -44,7 +43,6 @@ import { userInvalidateEventSchema } from "./realtime/events.ts";
 import { createRealtime } from "./realtime/realtime.ts";
 import { eventSchemas as resultEventSchemas } from "./results/events.ts";
 import { routes as resultHostRoutes } from "./results/host-routes.ts";
-import { jobs as resultJobs } from "./results/jobs.ts";
 import { routes as resultRoutes } from "./results/routes.ts";
 import { eventSchemas as scheduleEventSchemas } from "./schedule/events.ts";
 import { routes as scheduleHostRoutes } from "./schedule/host-routes.ts";
@@ -117,9 +115,7 @@ const routes: Route[] = [
 /** Mail comes last, so that one pass over the jobs also delivers what the others enqueue. */
 const jobs: Job[] = [
   ...orderJobs,
-  ...entryJobs,
   ...scheduleJobs,
-  ...resultJobs,
   ...alertJobs,
   ...notificationJobs,
   ...preparationJobs,

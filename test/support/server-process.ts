@@ -12,7 +12,8 @@ async function spawnServer(environment: Record<string, string>) {
   const child = spawn(process.execPath, ["--import", "tsx", "dev/main.ts"], {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, PUBLIC_HOSTNAME: "127.0.0.1", ...environment },
-    stdio: ["ignore", "pipe", "inherit"],
+    // The server stops when the IPC channel closes, so a killed test run leaves no process behind.
+    stdio: ["ignore", "pipe", "inherit", "ipc"],
   });
   const url = await new Promise<string>((resolve, reject) => {
     child.once("exit", (exitCode) =>

@@ -45,6 +45,13 @@ export function limitFailuresByKey(
   });
 }
 
+export function limitFailuresByAccount(rate: RateLimit): RequestHandler {
+  return createLimiter(rate, {
+    keyGenerator: (_request, response) => response.locals.caller.userId,
+    skipSuccessfulRequests: true,
+  });
+}
+
 function createLimiter(
   { limit, windowMinutes }: RateLimit,
   options: Partial<Options>,

@@ -1,11 +1,12 @@
 import {
-  act,
   configure,
   fireEvent,
+  render,
   screen,
   waitFor,
 } from "@testing-library/react-native";
-import { renderRouter } from "expo-router/testing-library";
+import { ExpoRoot } from "expo-router";
+import { getMockContext } from "expo-router/testing-library";
 import { createFakeBrightness } from "@/dev/fake-brightness";
 import { createFakeCardTokenizer } from "@/dev/fake-card-tokenizer";
 import { createFakeLocation } from "@/dev/fake-location";
@@ -68,17 +69,13 @@ export async function launchApp(
     const { token, client, ...userFields } = user;
     startSession(getRuntime(adapters), { token, user: userFields });
   }
-  renderRouter("./app", {
-    initialUrl: url,
-    wrapper: ({ children }) => (
-      <AdaptersContext value={adapters}>{children}</AdaptersContext>
-    ),
-  });
-  // renderRouter turns on fake timers, and a real server needs real ones.
-  await act(async () => {
-    jest.runOnlyPendingTimers();
-    jest.useRealTimers();
-  });
+  // renderRouter would turn on fake timers, and a real server needs real ones.
+  process.env.EXPO_ROUTER_IMPORT_MODE = "sync";
+  render(
+    <AdaptersContext value={adapters}>
+      <ExpoRoot context={getMockContext("./app")} location={url} />
+    </AdaptersContext>,
+  );
   // Responses and socket events arrive outside act, as they do on a phone.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   return adapters;

@@ -1,3 +1,0 @@
-import type { Job } from "../context.ts";
-
-export const jobs: Job[] = [];
