@@ -1,37 +1,63 @@
 import type { ReactElement } from "react";
-import { Switch } from "react-native";
-import { spacing, useColors } from "@/lib/theme";
+import { View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from "react-native-reanimated";
+import { createThemedStyles, radii } from "@/lib/theme";
 import ListRow, { type ListRowProps } from "./ListRow";
+
+const THUMB_SIZE = 24;
+const THUMB_TRAVEL = 20;
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
-  "title" | "subtitle" | "leading" | "isDisabled"
+  "title" | "subtitle" | "leading" | "isDisabled" | "aria-label"
 > {
   value: boolean;
   onChange(value: boolean): void;
 }
 
+/** The whole row is the switch, since the platform's own control is smaller than a touch target. */
 export default function SwitchRow({
   value,
   onChange,
-  isDisabled,
   ...rowProps
 }: SwitchRowProps): ReactElement {
-  const colors = useColors();
+  const styles = useStyles();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) },
+    ],
+  }));
   return (
     <ListRow
+      aria-label={rowProps.title}
       {...rowProps}
-      action={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          onValueChange={onChange}
-          disabled={isDisabled}
-          trackColor={{ false: colors.inputBorder, true: colors.accent }}
-          thumbColor={colors.white}
-          style={{ marginHorizontal: spacing.sm }}
-        />
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      trailing={
+        <View style={[styles.track, value && styles.activeTrack]}>
+          <Animated.View style={[styles.thumb, thumbStyle]} />
+        </View>
       }
     />
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  track: {
+    padding: 3,
+    paddingRight: THUMB_TRAVEL + 3,
+    borderRadius: radii.pill,
+    backgroundColor: colors.inputBorder,
+  },
+  activeTrack: { backgroundColor: colors.accent },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: colors.onAccent,
+  },
+}));

@@ -81,6 +81,8 @@ export async function findAccessibilityViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     // Screens under a sheet or in another tab stay in the DOM. Phones have no tab order to leak into.
     .disableRules("aria-hidden-focus")
+    // The default mode opens a second page for each check, which only frames need.
+    .setLegacyMode()
     .analyze();
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
