@@ -1,13 +1,15 @@
+import {
+  assertNoIssues,
+  type FieldIssue,
+} from "../competitions/constraints.ts";
 import type { Competition } from "../competitions/schemas.ts";
 import { createId } from "../database/id.ts";
 import { matchStoredRecords } from "./matching.ts";
 import {
   areRecordsEqual,
-  assertNoIssues,
   buildRecord,
   createStageNameResolver,
   findRecordIssues,
-  type Issue,
 } from "./records.ts";
 import type {
   ScheduleDifference,
@@ -41,7 +43,7 @@ export function calculateDifference({
     competition.timeZone,
   );
   const resolveStageName = createStageNameResolver();
-  const issues: Issue[] = [];
+  const issues: FieldIssue[] = [];
   const added: ScheduleDifference["added"] = [];
   const changed: ScheduleDifference["changed"] = [];
 

@@ -1,3 +1,4 @@
+import { assertNoIssues } from "../competitions/constraints.ts";
 import type { Competition } from "../competitions/schemas.ts";
 import { getHostCompetition } from "../competitions/service.ts";
 import type { Context } from "../context.ts";
@@ -9,7 +10,6 @@ import {
 } from "./events.ts";
 import {
   areRecordsEqual,
-  assertNoIssues,
   buildRecord,
   createStageNameResolver,
   findRecordIssues,

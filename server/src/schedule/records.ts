@@ -1,15 +1,10 @@
+import type { FieldIssue } from "../competitions/constraints.ts";
 import type { Competition } from "../competitions/schemas.ts";
-import { ApiError } from "../http/errors.ts";
 import { getVenueDate } from "../http/format.ts";
 import type { ScheduleItemInput, ScheduleRecord } from "./schemas.ts";
 import { addCalendarDays, resolveEventDay } from "./time.ts";
 
 const MAX_REHEARSAL_LEAD_DAYS = 30;
-
-export interface Issue {
-  path: string;
-  message: string;
-}
 
 const REF_ID_MESSAGES: Record<ScheduleRecord["kind"], string> = {
   section: "Must be the id of a section of this competition",
@@ -66,7 +61,7 @@ function getEventDay(
 export function findRecordIssues(
   competition: Competition,
   record: ScheduleRecord,
-): Issue[] {
+): FieldIssue[] {
   const issues = findDayIssues(competition, record);
   if (!hasValidReference(record)) {
     issues.push({ path: "refId", message: REF_ID_MESSAGES[record.kind] });
@@ -92,7 +87,7 @@ function hasValidReference(record: ScheduleRecord): boolean {
 function findDayIssues(
   { startDate, endDate, timeZone }: Competition,
   { kind, eventDay, currentStart }: ScheduleRecord,
-): Issue[] {
+): FieldIssue[] {
   const venueDate = getVenueDate(currentStart, timeZone);
   if (eventDay !== venueDate && eventDay !== addCalendarDays(venueDate, -1)) {
     const message = `Must be ${venueDate} or the day before, received ${eventDay}`;
@@ -105,17 +100,6 @@ function findDayIssues(
   if (eventDay >= firstDate && eventDay <= endDate) return [];
   const message = `Must fall between ${firstDate} and ${endDate} at the venue, received ${eventDay}`;
   return [{ path: "currentStart", message }];
-}
-
-/** `details.issues` holds every issue, in the form that schema validation uses. */
-export function assertNoIssues(issues: Issue[]): void {
-  const [firstIssue] = issues;
-  if (!firstIssue) return;
-  throw new ApiError(
-    "validation_failed",
-    `${firstIssue.path}: ${firstIssue.message} (issue 1 of ${issues.length})`,
-    { issues },
-  );
 }
 
 export function areRecordsEqual(
