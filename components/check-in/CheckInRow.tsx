@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+import Button from "@/components/ui/Button";
+import Divider from "@/components/ui/Divider";
+import IconTile from "@/components/ui/IconTile";
+import ListRow from "@/components/ui/ListRow";
+import { useIsOnline } from "@/lib/api/connectivity";
+import type { Schemas } from "@/lib/api/types";
+import { useCheckIn } from "@/lib/check-in/queries";
+import { useCheckInStatus } from "@/lib/check-in/status";
+
+/** A row for Entry Detail, with the divider that precedes it. */
+export default function CheckInRow({
+  entry,
+}: {
+  entry: Schemas["Entry"];
+}): ReactElement | null {
+  const status = useCheckInStatus(entry);
+  const checkIn = useCheckIn(entry.id);
+  const isOnline = useIsOnline();
+  if (!status) return null;
+
+  return (
+    <>
+      <Divider />
+      {status.state === "checked_in" && (
+        <ListRow
+          title="Checked in"
+          subtitle={status.time}
+          leading={<IconTile icon="check" tone="success" />}
+        />
+      )}
+      {status.state === "upcoming" && (
+        <ListRow
+          title="Check-in"
+          subtitle={`Opens ${status.time}`}
+          leading={<IconTile icon="location" tone="neutral" />}
+        />
+      )}
+      {status.state === "open" && (
+        <ListRow
+          title="Check-in is open"
+          subtitle={
+            isOnline
+              ? "Let the host know you’ve arrived"
+              : "Go online to check in, or see the host’s desk"
+          }
+          leading={<IconTile icon="location" />}
+          action={
+            <Button
+              label="Check in"
+              isCompact
+              isDisabled={!isOnline}
+              isLoading={checkIn.isPending}
+              onPress={checkIn.mutate}
+            />
+          }
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { compareRunningOrder, type Group, type ScheduleItem } from "./items";
+import type { StageDay } from "./stages";
+
+export interface ScheduleRow {
+  key: string;
+  /** A `heading` row names the section of `item`, which is a competitor when the host wrote no heading. */
+  type: "heading" | "item";
+  item: ScheduleItem;
+  /** The first and last rows of a card. */
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** Consecutive items of one stage that share a card: a section, a run of rehearsals, or a break. */
+type Block = Group<ScheduleItem>;
+
+function getBlockKey({ id, kind, sectionId }: ScheduleItem): string | null {
+  if (kind === "break") return id;
+  return kind === "rehearsal" ? kind : sectionId;
+}
+
+function splitIntoBlocks({ items }: StageDay): Block[] {
+  const blocks: Block[] = [];
+  for (const item of items) {
+    const block = blocks.at(-1);
+    if (block && getBlockKey(block[0]) === getBlockKey(item)) block.push(item);
+    else blocks.push([item]);
+  }
+  return blocks;
+}
+
+/** Stages interleave by block, not by item, so that a section stays in one piece. */
+export function buildRows(
+  stageDays: StageDay[],
+  isIncluded: (item: ScheduleItem) => boolean,
+): ScheduleRow[] {
+  return stageDays
+    .flatMap(splitIntoBlocks)
+    .flatMap((block) => {
+      const includedItems = block.filter(isIncluded);
+      const [firstItem] = includedItems;
+      return firstItem ? { block, includedItems, firstItem } : [];
+    })
+    .sort((one, other) => compareRunningOrder(one.firstItem, other.firstItem))
+    .flatMap(({ block, includedItems }) =>
+      buildBlockRows(block, includedItems),
+    );
+}
+
+function buildBlockRows(
+  block: Block,
+  includedItems: ScheduleItem[],
+): ScheduleRow[] {
+  const rows = includedItems
+    .filter((item) => item.kind !== "section")
+    .map((item): Pick<ScheduleRow, "key" | "type" | "item"> => ({
+      key: item.id,
+      type: "item",
+      item,
+    }));
+  const heading = block.find((item) => item.kind === "section");
+  if (heading)
+    rows.unshift({ key: heading.id, type: "heading", item: heading });
+  else if (block[0].kind === "competitor") {
+    rows.unshift({
+      key: `heading:${block[0].id}`,
+      type: "heading",
+      item: block[0],
+    });
+  }
+  return rows.map((row, index) => ({
+    ...row,
+    isFirst: index === 0,
+    isLast: index === rows.length - 1,
+  }));
+}
+
+/** The competitors that are not scratched, by section id. */
+export function countCompetitors(
+  items: ScheduleItem[],
+): Map<string | null, number> {
+  const counts = new Map<string | null, number>();
+  for (const { kind, status, sectionId } of items) {
+    if (kind !== "competitor" || status === "cancelled") continue;
+    counts.set(sectionId, (counts.get(sectionId) ?? 0) + 1);
+  }
+  return counts;
+}
