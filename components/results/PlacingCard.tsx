@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import HighlightCard from "@/components/ui/HighlightCard";
+import Text from "@/components/ui/Text";
+import { formatPlacing } from "@/lib/results/labels";
+import type { EntryResult, Result } from "@/lib/results/queries";
+import { formatList, joinParts } from "@/lib/text";
+import { spacing } from "@/lib/theme";
+import MedalSpotlight from "./MedalSpotlight";
+
+export default function PlacingCard({
+  performance,
+  result,
+}: {
+  performance: EntryResult;
+  result: Result;
+}): ReactElement {
+  const {
+    entryId,
+    competitionName,
+    profileNames,
+    sectionName,
+    competitorCount,
+  } = performance;
+  const isAmongOthers = result.placing !== null && competitorCount > 1;
+  const unplacedHeadline =
+    result.awards.length > 0 ? "Award winner" : "Well done";
+
+  return (
+    <HighlightCard accessible aria-live="polite" style={styles.card}>
+      <Text variant="overline" color="onHighlightMuted" isCentered>
+        {competitionName}
+      </Text>
+      <MedalSpotlight
+        key={entryId}
+        entryId={entryId}
+        placing={result.placing}
+      />
+      <View style={styles.text}>
+        <Text variant="headline" color="onHighlight" isCentered>
+          {formatPlacing(result) || unplacedHeadline}
+        </Text>
+        <Text variant="subheading" color="onHighlight" isCentered>
+          {formatList(profileNames)}
+        </Text>
+        <Text variant="caption" color="onHighlightMuted" isCentered>
+          {joinParts(
+            sectionName,
+            isAmongOthers && `${competitorCount}\u00a0competitors`,
+          )}
+        </Text>
+      </View>
+    </HighlightCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: "center", gap: spacing.sm, paddingVertical: spacing.xl },
+  text: { alignSelf: "stretch", gap: 2 },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import Button from "@/components/ui/Button";
+import { useIsOnline } from "@/lib/api/connectivity";
+import { useShareDocument } from "@/lib/files/share-document";
+import type { EntryResult } from "@/lib/results/queries";
+
+/** Downloads on every press, so that a corrected report replaces an earlier copy. */
+export default function ReportButton({
+  performance,
+}: {
+  performance: EntryResult;
+}): ReactElement {
+  const { shareDocument, isSharing } = useShareDocument();
+  const isOnline = useIsOnline();
+  const { entryId, profileNames, sectionName } = performance;
+
+  return (
+    <Button
+      label="Open report sheet"
+      icon="pdf"
+      isLoading={isSharing}
+      disabledReason={
+        isOnline ? null : "Go online to get the latest report sheet."
+      }
+      onPress={() =>
+        shareDocument({
+          path: `/results/${entryId}/report`,
+          fileName: `Report - ${profileNames[0]} - ${sectionName}.pdf`,
+        })
+      }
+    />
+  );
+}

@@ -1,0 +1,107 @@
+import type { Page } from "@playwright/test";
+import { expect, test } from "../browser/support/fixtures";
+import { captureState } from "../browser/support/screenshots";
+import { createUser } from "../support/factories";
+import { arrangeJudgedEntry } from "../support/results";
+
+test.use({ hasDemoData: true });
+
+const RESULT_REQUEST_PATTERN = /\/results\/[\w-]+$/;
+
+async function captureText(page: Page, text: string | RegExp, state: string) {
+  const element = page.getByText(text).filter({ visible: true }).first();
+  await expect(element).toBeVisible();
+  await element.scrollIntoViewIfNeeded();
+  await captureState(page, `results/${state}`);
+}
+
+test("the demo family's results", async ({ page, server, openApp }) => {
+  const user = await createUser(server, "hana@example.com");
+  const { items } = await user.client.get("/results");
+  const findResult = (title: string) =>
+    items.find((item) => item.title === title);
+
+  await openApp(`/entries/${findResult("River Song").entryId}/results`, user);
+  await captureText(page, "1st place", "winner");
+  await captureText(page, "See this section’s placings", "judges");
+  await page.getByText("See this section’s placings").click();
+  await captureText(page, "Show all sections", "section-placings");
+  await page.getByText("Show all sections").click();
+  await captureText(page, "Your results", "placings");
+  await page.getByLabel("Search names and sections").fill("xylophone");
+  await captureText(page, "No placings match", "placings-no-match");
+
+  await openApp(`/entries/${findResult("City Lights").entryId}/results`, user);
+  await captureText(page, "Highly Commended", "commended");
+  await openApp(`/entries/${findResult("Showstopper").entryId}/results`, user);
+  await captureText(page, "Well done", "unplaced");
+  await openApp(
+    `/competitions/${findResult("Two Tides").competitionId}/results`,
+  );
+  await captureText(page, "Section 1", "placings-guest");
+  await openApp("/my-comps", user);
+  await captureText(page, "Show more results", "season");
+});
+
+test("before and after a release", async ({ page, server, openApp }) => {
+  const { user, resultUrl, placingsUrl, releaseSection } =
+    await arrangeJudgedEntry(server);
+  await openApp(placingsUrl);
+  await captureText(page, "Results not yet released", "placings-unreleased");
+  await openApp(resultUrl, user);
+  await captureText(page, "Results not yet released", "unreleased");
+  await releaseSection();
+  await captureText(page, "No result for this entry", "no-result");
+});
+
+test("long names, a correction and offline", async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const { user, resultUrl, placingsUrl, editResult, releaseSection } =
+    await arrangeJudgedEntry(server, {
+      performer: "Anahera-Marie Te Rangikāheke Featherstonehaugh",
+      section:
+        "Restricted Neo-Classical and Demi-Character Solo, 14 and under 16",
+      competition:
+        "The North Canterbury and Hurunui Districts Performing Arts Competitions",
+      title: "Variations on a Theme Remembered from a Summer Long Ago",
+    });
+  await editResult({ placing: 3 });
+  await releaseSection();
+  await editResult({
+    placing: 12,
+    placingLabel: "Very Highly Commended with Distinction",
+    awards: [
+      {
+        name: "The Dame Margaret Cholmondeley Memorial Trophy for Musicality",
+        special: true,
+      },
+    ],
+    feedbackText: "A thoughtful and mature performance.",
+  });
+  await openApp(placingsUrl, user);
+  await captureText(page, "Your results", "placings-long-names");
+  await openApp(resultUrl, user);
+  await captureText(page, /12th place/, "long-names");
+  await page.context().setOffline(true);
+  await captureText(page, /Go online/, "offline");
+});
+
+test("guest, loading and error", async ({ page, server, openApp }) => {
+  const { user, resultUrl } = await arrangeJudgedEntry(server);
+  await openApp(resultUrl);
+  await captureText(page, "Sign in to see this", "guest");
+
+  await page.route(RESULT_REQUEST_PATTERN, () => {});
+  await openApp(resultUrl, user);
+  await expect(
+    page.getByRole("progressbar", { name: "Loading" }),
+  ).toBeVisible();
+  await captureState(page, "results/loading");
+
+  await page.route(RESULT_REQUEST_PATTERN, (route) => route.abort());
+  await openApp(resultUrl, user);
+  await captureText(page, "That didn’t load", "error");
+});
