@@ -26,6 +26,12 @@ export const SECTION_KIND_NAMES: Record<Schemas["SectionKind"], string> = {
   group: "Group",
 };
 
+const PAYMENT_METHOD_NAMES: Record<Schemas["PaymentMethod"], string> = {
+  card: "card",
+  instalment: "instalments",
+  invoice: "bank transfer",
+};
+
 /** `Fri 9 – Sun 11 July 2027`, naming a month or a year twice only when it changes. */
 export function formatFullDateRange(
   startDate: string,
@@ -69,4 +75,15 @@ export function describeAvailability({
 }: Section): string {
   if (!isFull) return `${formatCount(remainingCapacity, "place")} left`;
   return joinParts("Full", waitlistCount > 0 && `${waitlistCount} waiting`);
+}
+
+export function describePaymentMethods(
+  methods: Schemas["PaymentMethod"][],
+): string {
+  const names = methods.map((method) => PAYMENT_METHOD_NAMES[method]);
+  const lastName = names.pop();
+  if (lastName === undefined) return "Ask the host how to pay";
+  return names.length === 0
+    ? `Pay by ${lastName}`
+    : `Pay by ${names.join(", ")} or ${lastName}`;
 }

@@ -41,3 +41,8 @@ export function formatDistance(distanceKm: number, unit: DistanceUnit): string {
     ? `under 1\u00A0${unit}`
     : `${distanceFormat.format(distance)}\u00A0${unit}`;
 }
+
+/** `36.788° S, 174.771° E` */
+export function formatCoordinates({ lat, lng }: Coordinates): string {
+  return `${Math.abs(lat).toFixed(3)}° ${lat < 0 ? "S" : "N"}, ${Math.abs(lng).toFixed(3)}° ${lng < 0 ? "W" : "E"}`;
+}

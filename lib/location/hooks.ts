@@ -2,8 +2,7 @@ import { atom, useAtomValue } from "jotai";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { useRuntime, type Runtime } from "@/lib/runtime";
-import { useUser } from "@/lib/session/hooks";
-import type { Coordinates, DistanceUnit } from "./distance";
+import type { Coordinates } from "./distance";
 import type { PositionResult } from "./location-adapter";
 
 /** Kept in memory only. */
@@ -36,15 +35,4 @@ export function usePosition(): Coordinates | null {
 export function useRequestPosition(): () => Promise<PositionResult> {
   const runtime = useRuntime();
   return () => updatePosition(runtime, true);
-}
-
-/** The account's setting. A guest gets the unit of the device's region. */
-export function useDistanceUnit(): DistanceUnit {
-  return useUser().data?.distanceUnit ?? getRegionalUnit();
-}
-
-function getRegionalUnit(): DistanceUnit {
-  return /-(US|GB)\b/.test(new Intl.NumberFormat().resolvedOptions().locale)
-    ? "mi"
-    : "km";
 }

@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import ListRow from "@/components/ui/ListRow";
+import Text from "@/components/ui/Text";
+import type { Schemas } from "@/lib/api/types";
+import {
+  describeAvailability,
+  describeSection,
+  formatPrice,
+} from "@/lib/competitions/labels";
+import type { Competition } from "@/lib/competitions/queries";
+
+/** At or below this many places, the count is highlighted. */
+const LOW_CAPACITY = 3;
+
+interface SectionRowProps {
+  section: Schemas["Section"];
+  competition: Pick<Competition, "currency" | "entryWindowState">;
+  onPress?(): void;
+}
+
+export default function SectionRow({
+  section,
+  competition,
+  onPress,
+}: SectionRowProps): ReactElement {
+  const { sectionNumber, name, remainingCapacity } = section;
+  return (
+    <ListRow
+      title={sectionNumber ? `${sectionNumber}. ${name}` : name}
+      subtitle={describeSection(section)}
+      onPress={onPress}
+      trailing={
+        <View style={styles.terms}>
+          <Text variant="bodyStrong" isTabular maxFontSizeMultiplier={1.4}>
+            {formatPrice(section.feeMinor, competition.currency)}
+          </Text>
+          {competition.entryWindowState !== "closed" && (
+            <Text
+              variant="badge"
+              color={remainingCapacity <= LOW_CAPACITY ? "warning" : "success"}
+              maxFontSizeMultiplier={1.4}
+            >
+              {describeAvailability(section)}
+            </Text>
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  terms: { alignItems: "flex-end", gap: 2 },
+});

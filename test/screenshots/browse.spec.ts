@@ -1,0 +1,122 @@
+import { expect, test } from "../browser/support/fixtures";
+import { captureState } from "../browser/support/screenshots";
+import {
+  createPublishedCompetition,
+  createSection,
+} from "../support/factories";
+
+const LIST_URL = /\/competitions$/;
+const DETAIL_URL = /\/competitions\/[\w-]+$/;
+
+test.use({ hasDemoData: true });
+
+function createDeferred() {
+  let resolve;
+  const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}
+
+async function openCompetition(page, name) {
+  await page.getByLabel("Search competitions").fill(name);
+  await page.getByRole("button", { name: new RegExp(`^${name}`) }).click();
+  await expect(page.getByRole("heading", { name })).toBeVisible();
+}
+
+test("Browse", async ({ page, openApp }) => {
+  await openApp();
+  await expect(page.getByText(/\d+ coming up/)).toBeVisible();
+  await captureState(page, "browse/list");
+  await page.getByRole("radio", { name: "Nearest" }).click();
+  await page.getByRole("button", { name: "Country: any" }).click();
+  await captureState(page, "browse/filter");
+  await page.getByRole("radio", { name: /New Zealand/ }).click();
+  await captureState(page, "browse/nearest");
+  await page.getByLabel("Search competitions").fill("tuba");
+  await captureState(page, "browse/empty");
+  await page.getByRole("button", { name: "Clear filters" }).click();
+  await page.getByRole("checkbox", { name: "Finished" }).click();
+  await expect(page.getByText(/\d+ finished/)).toBeVisible();
+  await captureState(page, "browse/finished");
+});
+
+test("Browse while loading, then failed", async ({ page, openApp }) => {
+  const response = createDeferred();
+  await page.route(LIST_URL, (route) =>
+    response.promise.then(() => route.abort()),
+  );
+  await openApp();
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await captureState(page, "browse/loading");
+  response.resolve();
+  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+  await captureState(page, "browse/error");
+});
+
+test("Competition Detail", async ({ page, openApp }) => {
+  await openApp();
+  await openCompetition(page, "Harbour Dance Festival");
+  await captureState(page, "competition/about");
+  await page.getByText("Contact the host").scrollIntoViewIfNeeded();
+  await captureState(page, "competition/terms");
+  await page.getByRole("radio", { name: /^Sections/ }).click();
+  await page.getByLabel("Search sections").fill("tap");
+  await captureState(page, "competition/sections");
+  await page.getByRole("radio", { name: "Extras" }).click();
+  await captureState(page, "competition/extras");
+  await page.getByRole("button", { name: "View the whole poster" }).click();
+  await captureState(page, "competition/poster");
+});
+
+test("offline, before entries open", async ({ page, context, openApp }) => {
+  await openApp();
+  await openCompetition(page, "River City Music Awards");
+  await captureState(page, "competition/not-open");
+  await context.setOffline(true);
+  await expect(
+    page.getByText("Connect to the internet to enter."),
+  ).toBeVisible();
+  await captureState(page, "competition/offline");
+  await page.getByRole("button", { name: "Back" }).click();
+  await captureState(page, "browse/offline");
+});
+
+test("Competition Detail while loading, then not found", async ({
+  page,
+  openApp,
+}) => {
+  const response = createDeferred();
+  await page.route(DETAIL_URL, (route) =>
+    response.promise.then(() => route.continue()),
+  );
+  await openApp("/c/removed");
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  await captureState(page, "competition/loading");
+  response.resolve();
+  await expect(page.getByText("Not found")).toBeVisible();
+  await captureState(page, "competition/not-found");
+});
+
+test("long names without posters", async ({ page, server, openApp }) => {
+  const name =
+    "The Greater Manawatū-Whanganui Combined Schools Performing Arts Championships";
+  const venueName = "Te Whare Tapere o Papaioea and Memorial Concert Chamber";
+  for (const type of ["dance", "music", "speech", "drama"]) {
+    const { id } = await createPublishedCompetition(server, {
+      name: `${name} in ${type}`,
+      type,
+      venueName,
+      region: "Manawatū-Whanganui",
+    });
+    await createSection(server, id, {
+      name: "Own Choice Performance with Spoken Introduction, Restricted",
+      sectionNumber: "112B",
+      capacity: 0,
+    });
+  }
+  await openApp();
+  await page.getByLabel("Search competitions").fill("manawatu");
+  await captureState(page, "browse/long-names");
+  await openCompetition(page, `${name} in speech`);
+  await page.getByRole("radio", { name: /^Sections/ }).click();
+  await captureState(page, "competition/long-names");
+});
