@@ -1,0 +1,134 @@
+import { FlashList } from "@shopify/flash-list";
+import { useQueryClient } from "@tanstack/react-query";
+import { router } from "expo-router";
+import { useMemo, useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import EntryTaskSheet, {
+  type EntryTask,
+} from "@/components/entry/EntryTaskSheet";
+import SeasonResults from "@/components/results/SeasonResults";
+import Button from "@/components/ui/Button";
+import CardSegment from "@/components/ui/CardSegment";
+import SectionHeading from "@/components/ui/SectionHeading";
+import { useAttentionItems, type AttentionItem } from "@/lib/attention/queries";
+import type { Entry } from "@/lib/entries/queries";
+import {
+  buildAttentionRows,
+  buildSeasonRows,
+  type MyCompsRow,
+} from "@/lib/my-comps/rows";
+import { useProfiles } from "@/lib/profiles/queries";
+import { usePullToRefresh } from "@/lib/pull-to-refresh";
+import { spacing } from "@/lib/theme";
+import AttentionRow from "./AttentionRow";
+import MyCompsHeader from "./MyCompsHeader";
+import ProfileSelector from "./ProfileSelector";
+import { CompetitionRow, EmptyProfileRow } from "./SeasonRows";
+
+export default function MyCompsList({
+  entries,
+  now,
+}: {
+  entries: Entry[];
+  now: number;
+}): ReactElement {
+  const queryClient = useQueryClient();
+  const attentionItems = useAttentionItems().data;
+  const profiles = useProfiles().data;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [chosenProfileId, setProfileId] = useState<string | null>(null);
+  const [openTask, setOpenTask] = useState<{
+    entryId: string;
+    task: EntryTask;
+  } | null>(null);
+  const pullToRefresh = usePullToRefresh(() =>
+    queryClient.refetchQueries({ queryKey: ["user"], type: "active" }),
+  );
+  // The chosen profile can be deleted in Account.
+  const profileId =
+    profiles?.find(({ id }) => id === chosenProfileId)?.id ?? null;
+  const rows = useMemo(
+    () => [
+      ...buildAttentionRows(attentionItems ?? [], isExpanded),
+      ...buildSeasonRows(entries, profiles ?? [], profileId, now),
+    ],
+    [attentionItems, isExpanded, entries, profiles, profileId, now],
+  );
+
+  function openItem(item: AttentionItem): void {
+    if (item.kind === "payment") router.push(`/orders/${item.orderId}`);
+    else if (item.kind === "invite") router.push(`/entries/${item.entryId}`);
+    else setOpenTask({ entryId: item.entryId, task: item.kind });
+  }
+
+  function renderRow({ item: row }: { item: MyCompsRow }): ReactElement {
+    if (row.type === "seasonHeading") {
+      return (
+        <View style={styles.heading}>
+          <SectionHeading title={row.year ? `${row.year} season` : "Season"} />
+          {!row.year && (
+            <ProfileSelector
+              profiles={profiles ?? []}
+              profileId={profileId}
+              onChange={setProfileId}
+            />
+          )}
+        </View>
+      );
+    }
+    return (
+      <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
+        {row.type === "attention" && (
+          <AttentionRow
+            item={row.item}
+            now={now}
+            onPress={() => openItem(row.item)}
+          />
+        )}
+        {row.type === "attentionToggle" && (
+          <Button
+            label={
+              isExpanded ? "Show fewer" : `Show all ${attentionItems?.length}`
+            }
+            icon={isExpanded ? "chevronUp" : "chevronDown"}
+            variant="plain"
+            isCompact
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
+        {row.type === "competition" && (
+          <CompetitionRow group={row.group} profileId={profileId} now={now} />
+        )}
+        {row.type === "emptyProfile" && (
+          <EmptyProfileRow profile={row.profile} />
+        )}
+      </CardSegment>
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        {...pullToRefresh}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={<MyCompsHeader entries={entries} now={now} />}
+        ListFooterComponent={<SeasonResults profileId={profileId} />}
+        ListFooterComponentStyle={styles.footer}
+        contentContainerStyle={styles.content}
+      />
+      {openTask && (
+        <EntryTaskSheet {...openTask} onClose={() => setOpenTask(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg },
+  heading: { gap: spacing.md, paddingVertical: spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
+});

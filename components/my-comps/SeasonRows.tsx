@@ -1,0 +1,64 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import ProfileTile from "@/components/profiles/ProfileTile";
+import PlacingBadge from "@/components/results/PlacingBadge";
+import CalendarTile from "@/components/ui/CalendarTile";
+import Icon from "@/components/ui/Icon";
+import ListRow from "@/components/ui/ListRow";
+import type { Schemas } from "@/lib/api/types";
+import {
+  summariseEntries,
+  type CompetitionEntries,
+} from "@/lib/my-comps/season";
+import { joinParts } from "@/lib/text";
+import { formatDateRange } from "@/lib/time";
+
+interface CompetitionRowProps {
+  group: CompetitionEntries;
+  profileId: string | null;
+  now: number;
+}
+
+export function CompetitionRow({
+  group,
+  profileId,
+  now,
+}: CompetitionRowProps): ReactElement {
+  const { id, name, startDate, endDate } = group.competition;
+  return (
+    <ListRow
+      title={name}
+      subtitle={joinParts(
+        formatDateRange(startDate, endDate),
+        summariseEntries(group, now),
+      )}
+      leading={<CalendarTile date={startDate} />}
+      trailing={
+        <PlacingBadge
+          entryIds={group.entries.map((entry) => entry.id)}
+          fallback={<Icon name="chevronRight" color="muted" size={18} />}
+        />
+      }
+      onPress={() =>
+        router.push({
+          pathname: "/competitions/[id]/entries",
+          params: { id, ...(profileId && { profileId }) },
+        })
+      }
+    />
+  );
+}
+
+export function EmptyProfileRow({
+  profile,
+}: {
+  profile: Schemas["Profile"];
+}): ReactElement {
+  return (
+    <ListRow
+      title={profile.name}
+      subtitle="No entries yet"
+      leading={<ProfileTile profile={profile} />}
+    />
+  );
+}
