@@ -11,7 +11,7 @@ import Touchable from "./Touchable";
 
 export interface ScreenHeaderProps {
   title: string;
-  subtitle?: string | null;
+  subtitle?: ReactNode;
   /** A tab's first screen shows the logo in place of Back. */
   isTabRoot?: boolean;
   /** Makes the title a menu button. */

@@ -86,6 +86,5 @@ export const ICON_SYMBOLS = {
   sun: ["sun.max", "light_mode"],
   expand: ["arrow.up.left.and.arrow.down.right", "open_in_full"],
   jumpToNow: ["scope", "my_location"],
-  live: ["dot.radiowaves.left.and.right", "sensors"],
   blocked: ["nosign", "block"],
 } as const satisfies Record<string, [SFSymbol, AndroidSymbol]>;
