@@ -1,0 +1,80 @@
+import { useRef, type ReactElement } from "react";
+import { StyleSheet, View, type TextInput } from "react-native";
+import Card from "@/components/ui/Card";
+import Icon from "@/components/ui/Icon";
+import TextField from "@/components/ui/TextField";
+import {
+  formatCardNumber,
+  formatExpiry,
+  formatSecurityCode,
+  type CardFormErrors,
+  type CardFormValues,
+} from "@/lib/orders/card-form";
+import { spacing } from "@/lib/theme";
+
+interface CardFieldsProps {
+  values: CardFormValues;
+  errors: CardFormErrors;
+  onChange(changes: Partial<CardFormValues>): void;
+}
+
+export default function CardFields({
+  values,
+  errors,
+  onChange,
+}: CardFieldsProps): ReactElement {
+  const securityCodeRef = useRef<TextInput>(null);
+
+  function changeExpiry(text: string): void {
+    const expiry = formatExpiry(text);
+    onChange({ expiry });
+    // `07/20` can be the start of `07/2030`. A number pad has no Next key.
+    if (/^\d\d\/(?!20)\d\d$/.test(expiry)) securityCodeRef.current?.focus();
+  }
+
+  return (
+    <Card isPadded>
+      <TextField
+        label="Card number"
+        value={values.number}
+        onChangeText={(text) => onChange({ number: formatCardNumber(text) })}
+        error={errors.number}
+        leading={<Icon name="card" color="muted" />}
+        inputMode="numeric"
+        autoComplete="cc-number"
+      />
+      <View style={styles.row}>
+        <View style={styles.field}>
+          <TextField
+            label="Expiry date"
+            placeholder="MM/YY"
+            value={values.expiry}
+            onChangeText={changeExpiry}
+            error={errors.expiry}
+            inputMode="numeric"
+            autoComplete="cc-exp"
+          />
+        </View>
+        <View style={styles.field}>
+          <TextField
+            ref={securityCodeRef}
+            label="Security code"
+            placeholder="CVC"
+            value={values.securityCode}
+            onChangeText={(text) =>
+              onChange({ securityCode: formatSecurityCode(text) })
+            }
+            error={errors.securityCode}
+            inputMode="numeric"
+            autoComplete="cc-csc"
+          />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: spacing.md },
+  field: { flex: 1 },
+});

@@ -1,0 +1,185 @@
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { useRef, useState, type ReactElement } from "react";
+import ActionBar from "@/components/ui/ActionBar";
+import Button from "@/components/ui/Button";
+import Card from "@/components/ui/Card";
+import CardList from "@/components/ui/CardList";
+import ChoiceRow from "@/components/ui/ChoiceRow";
+import EmptyState from "@/components/ui/EmptyState";
+import type { IconName } from "@/components/ui/Icon";
+import IconTile from "@/components/ui/IconTile";
+import Notice from "@/components/ui/Notice";
+import ScrollContent from "@/components/ui/ScrollContent";
+import TextField from "@/components/ui/TextField";
+import { useIsOnline } from "@/lib/api/connectivity";
+import { useNow } from "@/lib/clock";
+import { formatMoney } from "@/lib/money";
+import {
+  EMPTY_CARD_FORM,
+  getCardErrors,
+  toCardDetails,
+} from "@/lib/orders/card-form";
+import { PAYMENT_METHOD_NAMES } from "@/lib/orders/labels";
+import {
+  describePaymentError,
+  OFFLINE_PAYMENT_MESSAGE,
+  usePaymentMethods,
+  usePayOrder,
+  type PaymentMethod,
+} from "@/lib/orders/payment";
+import type { Order } from "@/lib/orders/queries";
+import AmountRow from "./AmountRow";
+import CardFields from "./CardFields";
+import HoldCountdown from "./HoldCountdown";
+
+const MAX_ADDRESS_LENGTH = 500;
+
+const METHOD_DETAILS: Record<
+  PaymentMethod,
+  { icon: IconName; description: string }
+> = {
+  card: { icon: "card", description: "Credit or debit, confirmed at once" },
+  instalment: {
+    icon: "calendar",
+    description: "Spread the cost with a pay-later provider",
+  },
+  invoice: {
+    icon: "bank",
+    description: "Get an invoice now and pay from your bank",
+  },
+};
+
+interface PaymentFormProps {
+  order: Order;
+  onDeclined?(): void;
+}
+
+/** Renders its own ScrollContent and ActionBar. The result of a payment arrives as a changed `order`. */
+export default function PaymentForm({
+  order,
+  onDeclined,
+}: PaymentFormProps): ReactElement {
+  const isOnline = useIsOnline();
+  const now = useNow();
+  const methods = usePaymentMethods(order);
+  const payment = usePayOrder(order, onDeclined);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const [chosenMethod, setChosenMethod] = useState<PaymentMethod | null>(
+    order.redirectUrl ? "instalment" : null,
+  );
+  const [cardValues, setCardValues] = useState(EMPTY_CARD_FORM);
+  const [billingAddress, setBillingAddress] = useState("");
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  const method =
+    methods.find((offered) => offered === chosenMethod) ?? methods[0];
+  if (!method) {
+    return (
+      <ScrollContent>
+        <EmptyState
+          icon="card"
+          tone="warning"
+          title="No way to pay in the app"
+          message="This competition can’t take your payment here at the moment. Contact the host to arrange it."
+        />
+      </ScrollContent>
+    );
+  }
+
+  const cardErrors = method === "card" ? getCardErrors(cardValues, now) : {};
+  const isAddressMissing =
+    order.requiresBillingAddress && billingAddress.trim() === "";
+
+  function submitPayment(method: PaymentMethod): void {
+    setIsSubmitted(true);
+    if (isAddressMissing || Object.values(cardErrors).some(Boolean)) {
+      return scrollRef.current?.scrollToEnd();
+    }
+    payment.mutate({
+      method,
+      card: method === "card" ? toCardDetails(cardValues) : undefined,
+      billingAddress: billingAddress.trim() || undefined,
+    });
+  }
+
+  const submitLabel = {
+    card: `Pay ${formatMoney(order.outstandingMinor, order.currency)}`,
+    instalment: "Continue to instalments",
+    invoice: "Get an invoice",
+  }[method];
+
+  return (
+    <>
+      <ScrollContent ref={scrollRef}>
+        {order.holdExpiresAt && (
+          <HoldCountdown expiresAt={order.holdExpiresAt} />
+        )}
+        <CardList>
+          {methods.map((option) => (
+            <ChoiceRow
+              key={option}
+              role="radio"
+              title={PAYMENT_METHOD_NAMES[option]}
+              subtitle={METHOD_DETAILS[option].description}
+              leading={<IconTile icon={METHOD_DETAILS[option].icon} />}
+              isSelected={option === method}
+              isDisabled={payment.isPending}
+              onPress={() => setChosenMethod(option)}
+            />
+          ))}
+        </CardList>
+        {method === "card" && (
+          <CardFields
+            values={cardValues}
+            errors={isSubmitted ? cardErrors : {}}
+            onChange={(changes) =>
+              setCardValues((values) => ({ ...values, ...changes }))
+            }
+          />
+        )}
+        {order.requiresBillingAddress && (
+          <Card isPadded>
+            <TextField
+              label="Name and billing address"
+              hint="A VAT invoice for this amount has to show your name and address."
+              error={
+                isSubmitted && isAddressMissing
+                  ? "Enter your name and address for the VAT invoice."
+                  : null
+              }
+              value={billingAddress}
+              onChangeText={setBillingAddress}
+              maxLength={MAX_ADDRESS_LENGTH}
+              autoComplete="street-address"
+              multiline
+            />
+          </Card>
+        )}
+      </ScrollContent>
+      <ActionBar>
+        {payment.error && (
+          <Notice tone="danger" message={describePaymentError(payment.error)} />
+        )}
+        {payment.isSuccess && order.redirectUrl && (
+          <Notice
+            tone="warning"
+            message="Your instalment plan isn’t confirmed yet. Finish it, or pay another way."
+          />
+        )}
+        <AmountRow
+          label={`To pay (${order.currency})`}
+          amountMinor={order.outstandingMinor}
+          currency={order.currency}
+          variant="bodyStrong"
+        />
+        <Button
+          label={submitLabel}
+          icon={method === "card" ? "lock" : undefined}
+          isLoading={payment.isPending}
+          disabledReason={isOnline ? null : OFFLINE_PAYMENT_MESSAGE}
+          onPress={() => submitPayment(method)}
+        />
+      </ActionBar>
+    </>
+  );
+}
