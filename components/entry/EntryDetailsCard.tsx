@@ -3,6 +3,7 @@ import CardList from "@/components/ui/CardList";
 import type { IconName } from "@/components/ui/Icon";
 import IconTile from "@/components/ui/IconTile";
 import ListRow from "@/components/ui/ListRow";
+import { useCompetition } from "@/lib/competitions/queries";
 import type { Entry } from "@/lib/entries/queries";
 import { hasRequiredAnswers } from "@/lib/entries/readiness";
 import {
@@ -11,6 +12,12 @@ import {
   useUnsavedEdits,
 } from "@/lib/entries/unsaved-edits";
 import type { Tone } from "@/lib/theme";
+import {
+  describeUploadProgress,
+  useUpload,
+  type UploadTarget,
+} from "@/lib/uploads/entry-upload";
+import { FILE_SLOTS } from "@/lib/uploads/slots";
 import { describeWaiver } from "@/lib/waivers/wording";
 import type { EntryTask } from "./EntryTaskSheet";
 
@@ -32,7 +39,11 @@ export default function EntryDetailsCard({
   onOpenTask,
 }: EntryDetailsCardProps): ReactElement {
   const [edits] = useUnsavedEdits(entry.id);
-  const { section, waiver, extras, isEditable, canAddExtras } = entry;
+  const { section, waiver, extras, isEditable } = entry;
+  const offeredExtras = useCompetition(entry.competitionId).data?.extras ?? [];
+  const canAddExtras =
+    entry.canAddExtras &&
+    offeredExtras.some(({ chargeMode }) => chargeMode === "optional");
   const titleStatus: RowStatus = {
     message: entry.title ?? "Not added",
     tone: "accent",
@@ -71,11 +82,17 @@ export default function EntryDetailsCard({
         onPress={isEditable ? () => onOpenTask("title") : undefined}
       />
       {isOpen && !section.requiresMusic && !entry.music && (
-        <DetailRow
-          title="Music"
-          icon="music"
-          status={{ message: "Optional for this section", tone: "accent" }}
+        <OptionalFileRow
+          entryId={entry.id}
+          purpose="music"
           onPress={() => onOpenTask("music")}
+        />
+      )}
+      {isOpen && section.acceptsSheetMusic && !entry.sheetMusic && (
+        <OptionalFileRow
+          entryId={entry.id}
+          purpose="sheet_music"
+          onPress={() => onOpenTask("sheet_music")}
         />
       )}
       {(extras.length > 0 || canAddExtras) && (
@@ -116,6 +133,23 @@ function DetailRow({
       leading={
         <IconTile icon={tone === "success" ? "check" : icon} tone={tone} />
       }
+      onPress={onPress}
+    />
+  );
+}
+
+function OptionalFileRow({
+  onPress,
+  ...target
+}: UploadTarget & { onPress(): void }): ReactElement {
+  const { heading, icon } = FILE_SLOTS[target.purpose];
+  const upload = useUpload(target);
+  const message = upload ? describeUploadProgress(upload) : "Optional";
+  return (
+    <DetailRow
+      title={heading}
+      icon={icon}
+      status={{ message, tone: upload?.error ? "danger" : "accent" }}
       onPress={onPress}
     />
   );

@@ -84,18 +84,9 @@ function EntryContent({ entry }: { entry: Entry }): ReactElement {
           <FileCard entry={entry} purpose="music" />
         </>
       )}
-      {(entry.sheetMusic || (isOpen && entry.section.acceptsSheetMusic)) && (
+      {entry.sheetMusic && (
         <>
-          <SectionHeading
-            title="Sheet music"
-            trailing={
-              !entry.sheetMusic && (
-                <Text variant="label" color="muted">
-                  Optional
-                </Text>
-              )
-            }
-          />
+          <SectionHeading title="Sheet music" />
           <FileCard entry={entry} purpose="sheet_music" />
         </>
       )}

@@ -1,13 +1,14 @@
 import type { ReactElement } from "react";
 import AddExtrasSheet from "@/components/orders/AddExtrasSheet";
-import MusicSheet from "@/components/uploads/MusicSheet";
+import FileSheet from "@/components/uploads/FileSheet";
 import WaiverSheet from "@/components/waivers/WaiverSheet";
 import { useEntry } from "@/lib/entries/queries";
+import type { SlotPurpose } from "@/lib/uploads/slots";
 import EditEntrySheet from "./EditEntrySheet";
 import WithdrawSheet from "./WithdrawSheet";
 
 export type EntryTask =
-  "music" | "title" | "questions" | "waiver" | "extras" | "withdrawal";
+  SlotPurpose | "title" | "questions" | "waiver" | "extras" | "withdrawal";
 
 interface EntryTaskSheetProps {
   entryId: string;
@@ -25,7 +26,8 @@ export default function EntryTaskSheet({
   if (!entry) return null;
   switch (task) {
     case "music":
-      return <MusicSheet entry={entry} onClose={onClose} />;
+    case "sheet_music":
+      return <FileSheet entry={entry} purpose={task} onClose={onClose} />;
     case "title":
     case "questions":
       return <EditEntrySheet entry={entry} focus={task} onClose={onClose} />;

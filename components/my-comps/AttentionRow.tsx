@@ -4,6 +4,8 @@ import IconTile from "@/components/ui/IconTile";
 import ListRow from "@/components/ui/ListRow";
 import type { AttentionItem } from "@/lib/attention/queries";
 import { describeAttentionItem } from "@/lib/attention/wording";
+import { joinParts } from "@/lib/text";
+import { describeUploadProgress, useUpload } from "@/lib/uploads/entry-upload";
 
 const ICON_BY_KIND: Record<AttentionItem["kind"], IconName> = {
   invite: "hourglass",
@@ -25,10 +27,18 @@ export default function AttentionRow({
   onPress,
 }: AttentionRowProps): ReactElement {
   const { title, subtitle, isUrgent } = describeAttentionItem(item, now);
+  const upload = useUpload(
+    item.kind === "music" ? { entryId: item.entryId, purpose: "music" } : null,
+  );
   return (
     <ListRow
       title={title}
-      subtitle={subtitle}
+      subtitle={
+        upload
+          ? joinParts(describeUploadProgress(upload), upload.file.name)
+          : subtitle
+      }
+      subtitleColor={upload?.error ? "danger" : "muted"}
       leading={
         <IconTile
           icon={ICON_BY_KIND[item.kind]}

@@ -11,7 +11,6 @@ import {
 } from "@/lib/entries/labels";
 import type { Entry } from "@/lib/entries/queries";
 import { getReadiness, hasFinished } from "@/lib/entries/readiness";
-import { joinParts } from "@/lib/text";
 
 interface EntryRowProps {
   entry: Entry;
@@ -22,10 +21,11 @@ export default function EntryRow({ entry, now }: EntryRowProps): ReactElement {
   return (
     <ListRow
       title={getEntryHeading(entry)}
-      subtitle={joinParts(
-        formatEntrants(entry),
-        entry.title && entry.section.name,
-      )}
+      subtitle={
+        entry.title
+          ? `${formatEntrants(entry)}\n${entry.section.name}`
+          : formatEntrants(entry)
+      }
       leading={<EntrantTile entry={entry} />}
       trailing={
         <PlacingBadge

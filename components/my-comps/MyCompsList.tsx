@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import EntryTaskSheet, {
   type EntryTask,
 } from "@/components/entry/EntryTaskSheet";
+import PaymentSheet from "@/components/orders/PaymentSheet";
 import SeasonResults from "@/components/results/SeasonResults";
 import Button from "@/components/ui/Button";
 import CardSegment from "@/components/ui/CardSegment";
@@ -41,6 +42,7 @@ export default function MyCompsList({
     entryId: string;
     task: EntryTask;
   } | null>(null);
+  const [payingOrderId, setPayingOrderId] = useState<string | null>(null);
   const pullToRefresh = usePullToRefresh(() =>
     queryClient.refetchQueries({ queryKey: ["user"], type: "active" }),
   );
@@ -56,9 +58,11 @@ export default function MyCompsList({
   );
 
   function openItem(item: AttentionItem): void {
-    if (item.kind === "payment") router.push(`/orders/${item.orderId}`);
-    else if (item.kind === "invite") router.push(`/entries/${item.entryId}`);
-    else setOpenTask({ entryId: item.entryId, task: item.kind });
+    if (item.kind === "invite") return router.push(`/entries/${item.entryId}`);
+    if (item.kind !== "payment")
+      return setOpenTask({ entryId: item.entryId, task: item.kind });
+    if (item.invoiceNumber) return router.push(`/orders/${item.orderId}`);
+    setPayingOrderId(item.orderId);
   }
 
   function renderRow({ item: row }: { item: MyCompsRow }): ReactElement {
@@ -120,6 +124,12 @@ export default function MyCompsList({
         ListFooterComponentStyle={styles.footer}
         contentContainerStyle={styles.content}
       />
+      {payingOrderId && (
+        <PaymentSheet
+          orderId={payingOrderId}
+          onClose={() => setPayingOrderId(null)}
+        />
+      )}
       {openTask && (
         <EntryTaskSheet {...openTask} onClose={() => setOpenTask(null)} />
       )}

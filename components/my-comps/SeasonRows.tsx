@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import ProfileTile from "@/components/profiles/ProfileTile";
 import PlacingBadge from "@/components/results/PlacingBadge";
 import CalendarTile from "@/components/ui/CalendarTile";
@@ -10,7 +11,6 @@ import {
   summariseEntries,
   type CompetitionEntries,
 } from "@/lib/my-comps/season";
-import { joinParts } from "@/lib/text";
 import { formatDateRange } from "@/lib/time";
 
 interface CompetitionRowProps {
@@ -28,10 +28,7 @@ export function CompetitionRow({
   return (
     <ListRow
       title={name}
-      subtitle={joinParts(
-        formatDateRange(startDate, endDate),
-        summariseEntries(group, now),
-      )}
+      subtitle={`${formatDateRange(startDate, endDate)}\n${summariseEntries(group, now)}`}
       leading={<CalendarTile date={startDate} />}
       trailing={
         <PlacingBadge
@@ -58,7 +55,16 @@ export function EmptyProfileRow({
     <ListRow
       title={profile.name}
       subtitle="No entries yet"
-      leading={<ProfileTile profile={profile} />}
+      leading={
+        <View style={styles.tile}>
+          <ProfileTile profile={profile} />
+        </View>
+      }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // As wide as the calendar tiles in the same card.
+  tile: { width: 48, alignItems: "center" },
+});

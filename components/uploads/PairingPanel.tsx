@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
-import Button from "@/components/ui/Button";
 import IconTile from "@/components/ui/IconTile";
 import ListRow from "@/components/ui/ListRow";
 import Text from "@/components/ui/Text";
@@ -10,7 +9,7 @@ import type { Schemas } from "@/lib/api/types";
 import { useNow } from "@/lib/clock";
 import { createThemedStyles, radii, spacing, useColors } from "@/lib/theme";
 import { formatMinutesAndSeconds } from "@/lib/time";
-import { useCreatePairingCode } from "@/lib/uploads/queries";
+import { usePairingCode } from "@/lib/uploads/queries";
 
 export default function PairingPanel({
   entryId,
@@ -19,20 +18,24 @@ export default function PairingPanel({
 }): ReactElement {
   const colors = useColors();
   const isOnline = useIsOnline();
-  const {
-    data: pairing,
-    error,
-    isPending,
-    mutate: createCode,
-  } = useCreatePairingCode(entryId);
+  const { pairing, creation } = usePairingCode(entryId);
+  const { error, isPending, mutate: createCode } = creation;
+  const now = useNow(1000);
+  const remainingSeconds = pairing
+    ? (Date.parse(pairing.expiresAt) - now) / 1000
+    : 0;
+  const hint = pairing
+    ? "That code has expired. Tap for a new one."
+    : "Get a code to type in its browser";
 
-  if (pairing) return <PairingCode pairing={pairing} onRenew={createCode} />;
+  if (pairing && remainingSeconds > 0)
+    return (
+      <PairingCode pairing={pairing} remainingSeconds={remainingSeconds} />
+    );
   return (
     <ListRow
       title="Upload from computer"
-      subtitle={
-        error ? describeError(error) : "Get a code to type in its browser"
-      }
+      subtitle={error ? describeError(error) : hint}
       subtitleColor={error ? "danger" : "muted"}
       leading={<IconTile icon="computer" />}
       trailing={
@@ -48,32 +51,14 @@ export default function PairingPanel({
 
 function PairingCode({
   pairing,
-  onRenew,
+  remainingSeconds,
 }: {
   pairing: Schemas["PairingCode"];
-  onRenew(): void;
+  remainingSeconds: number;
 }): ReactElement {
   const styles = useStyles();
-  const remainingSeconds =
-    (Date.parse(pairing.expiresAt) - useNow(1000)) / 1000;
   const characters = [...pairing.code];
 
-  if (remainingSeconds <= 0) {
-    return (
-      <View style={styles.panel}>
-        <Text variant="caption" color="muted" isCentered>
-          That code has expired.
-        </Text>
-        <Button
-          label="Get a new code"
-          icon="refresh"
-          variant="secondary"
-          isCompact
-          onPress={onRenew}
-        />
-      </View>
-    );
-  }
   return (
     <View style={styles.panel}>
       <Text variant="caption" color="muted" isCentered>

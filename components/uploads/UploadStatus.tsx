@@ -11,6 +11,7 @@ import { joinParts } from "@/lib/text";
 import { spacing } from "@/lib/theme";
 import {
   cancelUpload,
+  describeUploadProgress,
   pickAndUpload,
   retryUpload,
   type Upload,
@@ -31,10 +32,6 @@ export default function UploadStatus({
 }): ReactElement {
   const runtime = useRuntime();
   const { file, fraction, error, storedFileId } = upload;
-  const progress =
-    fraction < 1
-      ? `Uploading ${Math.floor(fraction * 100)}%`
-      : "Checking the file";
 
   return (
     <View style={styles.status}>
@@ -49,7 +46,7 @@ export default function UploadStatus({
           </Text>
           <Text variant="caption" color="muted" isTabular>
             {joinParts(
-              error ? "Not uploaded" : progress,
+              describeUploadProgress(upload),
               formatByteCount(file.byteCount),
             )}
           </Text>

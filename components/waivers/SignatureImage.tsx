@@ -22,7 +22,8 @@ export default function SignatureImage({
   return (
     <Image
       source={source}
-      alt="Signature"
+      accessible
+      accessibilityLabel="Signature"
       contentFit="contain"
       cachePolicy="none"
       style={styles.image}

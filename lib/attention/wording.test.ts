@@ -27,17 +27,17 @@ test.each([
   [
     { kind: "payment", invoiceNumber: "INV-1" },
     "Pay your £9.00 invoice",
-    "Harbour · due 2 July",
+    "Harbour · due 2 Jul",
   ],
   [
     { kind: "music", dueAt: "2027-06-20T00:00:00Z" },
     "Add Ana’s music",
-    "Tap Solo · was due 20 June",
+    "Tap Solo · was due 20 Jun",
   ],
   [
     { kind: "questions", unansweredCount: 2 },
     "Answer 2 questions for Ana",
-    "Tap Solo · Harbour",
+    "Tap Solo",
   ],
   [{ kind: "waiver" }, "Sign Ana’s waiver", "Harbour"],
   [

@@ -37,7 +37,7 @@ export function describeAttentionItem(
     case "questions":
       return {
         title: `Answer ${formatCount(item.unansweredCount, "question")} for ${formatShortNames(item)}`,
-        subtitle: joinParts(item.sectionName, item.competitionName),
+        subtitle: item.sectionName,
         isUrgent: isOverdue(item, now),
       };
     case "waiver":
@@ -104,7 +104,7 @@ function isOverdue({ dueAt }: AttentionItem, now: number): boolean {
 }
 
 function formatDueDate(item: AttentionItem, now: number): string {
-  const date = formatDate(getDateInZone(item.dueAt, item.timeZone));
+  const date = formatDate(getDateInZone(item.dueAt, item.timeZone), "d MMM");
   return isOverdue(item, now) ? `was due ${date}` : `due ${date}`;
 }
 

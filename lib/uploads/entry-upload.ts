@@ -35,8 +35,16 @@ export function getUpload(
   return store.get(uploadsAtom)[getUploadKey(target)];
 }
 
-export function useUpload(target: UploadTarget): Upload | undefined {
-  return useAtomValue(uploadsAtom)[getUploadKey(target)];
+export function useUpload(target: UploadTarget | null): Upload | undefined {
+  const uploads = useAtomValue(uploadsAtom);
+  return target ? uploads[getUploadKey(target)] : undefined;
+}
+
+export function describeUploadProgress({ fraction, error }: Upload): string {
+  if (error) return "Upload failed";
+  return fraction < 1
+    ? `Uploading ${Math.floor(fraction * 100)}%`
+    : "Checking the file";
 }
 
 function setUpload(
@@ -140,6 +148,8 @@ async function runUpload(
     });
     setUpload(runtime, target, undefined);
   } catch (error) {
-    updateUpload({ error: error as Error });
+    if (!updateUpload({ error: error as Error })) return;
+    // The entry may no longer be on screen.
+    runtime.store.set(toastAtom, { message: `${file.name} wasn’t uploaded` });
   }
 }

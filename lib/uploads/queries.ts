@@ -4,6 +4,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { atom, useAtom } from "jotai";
 import { readResponse } from "@/lib/api/client";
 import { describeError } from "@/lib/api/error-messages";
 import type { Schemas } from "@/lib/api/types";
@@ -29,18 +30,28 @@ export function useEarlierUploads(
   });
 }
 
-export function useCreatePairingCode(
-  entryId: string,
-): UseMutationResult<Schemas["PairingCode"], Error, void> {
+/** A new code invalidates the entry's earlier one, so every panel must show the same code. */
+const pairingCodesAtom = atom<
+  Record<string, Schemas["PairingCode"] | undefined>
+>({});
+
+export function usePairingCode(entryId: string): {
+  pairing: Schemas["PairingCode"] | undefined;
+  creation: UseMutationResult<Schemas["PairingCode"], Error, void>;
+} {
   const api = useApi();
-  return useMutation({
+  const [pairingCodes, setPairingCodes] = useAtom(pairingCodesAtom);
+  const creation = useMutation({
     mutationFn: () =>
       readResponse(
         api.POST("/entries/{id}/pairing-codes", {
           params: { path: { id: entryId } },
         }),
       ),
+    onSuccess: (pairing) =>
+      setPairingCodes((codes) => ({ ...codes, [entryId]: pairing })),
   });
+  return { pairing: pairingCodes[entryId], creation };
 }
 
 /** Detaches a file from its entry and offers Undo. The server keeps a detached file for reuse. */

@@ -128,10 +128,7 @@ test("My Comps of a family", async ({ page, server, openApp }) => {
 });
 
 test("Entry Detail and its music", async ({ page, server, openApp }) => {
-  const { user, entry } = await arrangeSolo(server, {
-    ...EVERY_TASK,
-    section: { ...EVERY_TASK.section, acceptsSheetMusic: false },
-  });
+  const { user, entry } = await arrangeSolo(server, EVERY_TASK);
   await openApp(`/(my-comps)/entries/${entry.id}`, user);
   await clickButton(page, "Upload from computer");
   await captureWhenVisible(page, "Code expires in", "entry-pairing");

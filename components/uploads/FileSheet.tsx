@@ -7,18 +7,28 @@ import Text from "@/components/ui/Text";
 import { formatEntrants } from "@/lib/entries/labels";
 import type { Entry } from "@/lib/entries/queries";
 import { joinParts } from "@/lib/text";
+import { useUpload } from "@/lib/uploads/entry-upload";
+import { FILE_SLOTS, type SlotPurpose } from "@/lib/uploads/slots";
 import FileCard from "./FileCard";
 
-export default function MusicSheet({
-  entry,
-  onClose,
-}: {
+interface FileSheetProps {
   entry: Entry;
+  purpose: SlotPurpose;
   onClose(): void;
-}): ReactElement {
+}
+
+export default function FileSheet({
+  entry,
+  purpose,
+  onClose,
+}: FileSheetProps): ReactElement {
+  const { heading, fileField } = FILE_SLOTS[purpose];
+  const upload = useUpload({ entryId: entry.id, purpose });
+  const isUploading = upload?.error === null;
+
   return (
     <Sheet
-      title={`Music for ${entry.title ?? formatEntrants(entry)}`}
+      title={`${heading} for ${entry.title ?? formatEntrants(entry)}`}
       overline={entry.competition.name}
       onClose={onClose}
     >
@@ -26,11 +36,14 @@ export default function MusicSheet({
         <Text color="muted">
           {joinParts(entry.title && formatEntrants(entry), entry.section.name)}
         </Text>
-        <FileCard entry={entry} purpose="music" />
+        <FileCard entry={entry} purpose={purpose} />
       </ScrollContent>
-      {entry.music && (
+      {(isUploading || entry[fileField]) && (
         <ActionBar>
-          <Button label="Done" onPress={onClose} />
+          <Button
+            label={isUploading ? "Carry on while it uploads" : "Done"}
+            onPress={onClose}
+          />
         </ActionBar>
       )}
     </Sheet>
