@@ -1,4 +1,4 @@
-import type { TestServer } from "./server.ts";
+import type { DevServer } from "../../dev/dev-server.ts";
 
 /** Each query returns the rows that break its rule. */
 const VIOLATION_QUERIES = {
@@ -43,7 +43,7 @@ const VIOLATION_QUERIES = {
 };
 
 /** The names of the rules that the database, or its agreement with the gateway, breaks. */
-export function listOrderViolations({ context, payments }: TestServer) {
+export function listOrderViolations({ context, payments }: DevServer) {
   const violations = Object.entries(VIOLATION_QUERIES)
     .filter(([, sql]) => context.database.get(sql) !== undefined)
     .map(([name]) => name);
