@@ -39,3 +39,20 @@ function getRowLabel({ kind, description, qty }: OrderLine): string {
   if (kind === "entry") return qty === 1 ? "Entry fee" : "Entry fees";
   return qty === 1 ? description : `${description} × ${qty}`;
 }
+
+/** The money that has moved or is still to move, where the total alone does not say it. */
+export function listBalanceRows(
+  order: Schemas["Order"],
+): Omit<PriceRow, "isDiscount">[] {
+  const isPartlyPaid = order.state === "pending" && order.paidMinor > 0;
+  return [
+    { label: "Already credited", amountMinor: order.creditedMinor },
+    { label: "Paid", amountMinor: order.paidMinor },
+    {
+      label: "Still to pay",
+      amountMinor: isPartlyPaid ? order.outstandingMinor : 0,
+    },
+    { label: "Refund due", amountMinor: order.refundDueMinor },
+    { label: "Refunded", amountMinor: order.refundedMinor },
+  ].filter(({ amountMinor }) => amountMinor > 0);
+}

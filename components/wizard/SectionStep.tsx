@@ -1,0 +1,82 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import SectionFilters from "@/components/competition/SectionFilters";
+import SectionRow from "@/components/competition/SectionRow";
+import type { BadgeProps } from "@/components/ui/Badge";
+import CardSegment from "@/components/ui/CardSegment";
+import type { Schemas } from "@/lib/api/types";
+import { useSectionSearch } from "@/lib/competitions/section-search";
+import { useEntries } from "@/lib/entries/queries";
+import { isEntered } from "@/lib/entries/readiness";
+import { spacing } from "@/lib/theme";
+import type { Wizard } from "@/lib/wizard/wizard-state";
+
+export default function SectionStep({
+  wizard,
+}: {
+  wizard: Wizard;
+}): ReactElement {
+  const { competition, draft, showStep } = wizard;
+  const search = useSectionSearch(competition.sections);
+  const draftSectionIds = new Set(
+    draft.entries.map(({ sectionId }) => sectionId),
+  );
+  const enteredSectionIds = new Set(
+    useEntries()
+      .data?.filter(isEntered)
+      .map(({ sectionId }) => sectionId),
+  );
+
+  function getBadge({
+    id,
+    isFull,
+  }: Schemas["Section"]): BadgeProps | undefined {
+    if (draftSectionIds.has(id)) return { label: "Added", icon: "check" };
+    if (isFull) return { label: "Join waitlist", tone: "warning" };
+    return enteredSectionIds.has(id)
+      ? { label: "Entered", tone: "success" }
+      : undefined;
+  }
+
+  function selectSection(sectionId: string): void {
+    Keyboard.dismiss();
+    showStep("performers", { sectionId });
+  }
+
+  return (
+    <>
+      <View style={styles.filters}>
+        <SectionFilters search={search} />
+      </View>
+      <FlashList
+        // A new search starts at the top of its results.
+        key={`${search.kind}:${search.searchText}`}
+        data={search.matches}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <CardSegment
+            isFirst={index === 0}
+            isLast={index === search.matches.length - 1}
+          >
+            <SectionRow
+              section={item}
+              competition={competition}
+              {...{ badge: getBadge(item) }}
+              onPress={() => selectSection(item.id)}
+            />
+          </CardSegment>
+        )}
+        contentContainerStyle={styles.list}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.sm },
+  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,144 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import HoldCountdown from "@/components/orders/HoldCountdown";
+import PriceCard from "@/components/orders/PriceCard";
+import ActionBar from "@/components/ui/ActionBar";
+import Button from "@/components/ui/Button";
+import Card from "@/components/ui/Card";
+import CardList from "@/components/ui/CardList";
+import EmptyState from "@/components/ui/EmptyState";
+import IconTile from "@/components/ui/IconTile";
+import ListRow from "@/components/ui/ListRow";
+import ListSkeleton from "@/components/ui/ListSkeleton";
+import Notice from "@/components/ui/Notice";
+import ScrollContent from "@/components/ui/ScrollContent";
+import Text from "@/components/ui/Text";
+import { formatMoney } from "@/lib/money";
+import { describeCode } from "@/lib/orders/labels";
+import { useProfiles } from "@/lib/profiles/queries";
+import { formatCount, joinParts } from "@/lib/text";
+import { spacing } from "@/lib/theme";
+import { useCheckout } from "@/lib/wizard/checkout";
+import { describeOrderSetback } from "@/lib/wizard/problems";
+import { selectProfiles } from "@/lib/wizard/roster";
+import type { Wizard } from "@/lib/wizard/wizard-state";
+import DraftEntryRow from "./DraftEntryRow";
+
+export default function SummaryStep({
+  wizard,
+}: {
+  wizard: Wizard;
+}): ReactElement {
+  const { competition, draft, order, showStep, startNewEntry, editEntry } =
+    wizard;
+  const { price, isPricing, problem, isLocked, action } = useCheckout(wizard);
+  const profiles = useProfiles().data ?? [];
+  const holdExpiresAt =
+    order?.id === draft.replacesOrderId ? order.holdExpiresAt : null;
+  const errorMessage =
+    problem?.message ?? (order && describeOrderSetback(order));
+  const carriedEntryCount =
+    price === order
+      ? 0
+      : (price?.lines.filter(
+          ({ kind, entryIndex }) => kind === "entry" && entryIndex === null,
+        ).length ?? 0);
+
+  if (draft.entries.length === 0) {
+    return (
+      <ScrollContent>
+        <EmptyState
+          icon="list"
+          title="No entries yet"
+          message="Choose a section to start one."
+        >
+          {problem && <Notice tone="danger" message={problem.message} />}
+          <Button label="Add an entry" onPress={startNewEntry} />
+          {draft.replacesOrderId && (
+            <Button {...action} variant="plainDanger" />
+          )}
+        </EmptyState>
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <>
+      <ScrollContent>
+        {holdExpiresAt && <HoldCountdown expiresAt={holdExpiresAt} />}
+        <CardList>
+          {draft.entries.map((entry) => (
+            <DraftEntryRow
+              key={entry.id}
+              entry={entry}
+              competition={competition}
+              profiles={selectProfiles(profiles, entry.profileIds)}
+              hasProblem={problem?.entryIds.includes(entry.id) ?? false}
+              onPress={isLocked ? undefined : () => editEntry(entry, "details")}
+            />
+          ))}
+        </CardList>
+        {carriedEntryCount > 0 && (
+          <Notice
+            message={`The total includes ${formatCount(carriedEntryCount, "entry", "entries")} that you already have on hold.`}
+          />
+        )}
+        {isPricing && <ListSkeleton rowCount={2} />}
+        {price && <PriceCard price={price} />}
+        <Card>
+          <ListRow
+            title={
+              draft.codes.map(({ code }) => code).join(", ") || "Add a code"
+            }
+            subtitle={joinParts(
+              ...draft.codes.map((code) =>
+                describeCode(code, competition.currency),
+              ),
+            )}
+            leading={
+              <IconTile
+                icon="tag"
+                tone={draft.codes.length > 0 ? "success" : "accent"}
+              />
+            }
+            onPress={isLocked ? undefined : () => showStep("code")}
+          />
+        </Card>
+      </ScrollContent>
+      <ActionBar>
+        {errorMessage && <Notice tone="danger" message={errorMessage} />}
+        <View style={styles.overview}>
+          <View accessible>
+            <Text variant="caption" color="muted">
+              {formatCount(draft.entries.length, "entry", "entries")}
+            </Text>
+            {price && (
+              <Text variant="subheading" isTabular>
+                {formatMoney(price.totalMinor, price.currency)}
+              </Text>
+            )}
+          </View>
+          <Button
+            label="Add another entry"
+            icon="addCircle"
+            variant="secondary"
+            isCompact
+            isDisabled={isLocked}
+            onPress={startNewEntry}
+          />
+        </View>
+        <Button {...action} />
+      </ActionBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+  },
+});

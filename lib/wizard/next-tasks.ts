@@ -1,0 +1,34 @@
+import type { Entry } from "@/lib/entries/queries";
+import { hasRequiredAnswers, isEntered } from "@/lib/entries/readiness";
+import { formatCount } from "@/lib/text";
+
+interface NextTask {
+  icon: "music" | "question" | "signature";
+  title: string;
+}
+
+/** What newly ordered entries still need. */
+export function listNextTasks(orderEntries: Entry[]): NextTask[] {
+  const entries = orderEntries.filter(isEntered);
+  const musicCount = entries.filter(
+    ({ section, music }) => section.requiresMusic && !music,
+  ).length;
+  const unansweredCount = entries.filter(
+    (entry) => !hasRequiredAnswers(entry),
+  ).length;
+  const tasks: NextTask[] = [];
+  if (musicCount > 0)
+    tasks.push({
+      icon: "music",
+      title: `Add music for ${formatCount(musicCount, "entry", "entries")}`,
+    });
+  if (unansweredCount > 0) {
+    tasks.push({
+      icon: "question",
+      title: `Answer the host’s questions for ${formatCount(unansweredCount, "entry", "entries")}`,
+    });
+  }
+  if (entries.some(({ waiver }) => waiver && waiver.state !== "signed"))
+    tasks.push({ icon: "signature", title: "Sign the waiver" });
+  return tasks;
+}

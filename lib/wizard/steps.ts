@@ -1,0 +1,61 @@
+import type { Profile } from "@/lib/profiles/queries";
+
+export type WizardStep =
+  | "section"
+  | "performers"
+  | "details"
+  | "extras"
+  | "code"
+  | "summary"
+  | "payment"
+  | "confirmation";
+
+export interface WizardProgress {
+  step: WizardStep;
+  /** The draft entry that the entry steps edit. A new one joins the draft once it has performers. */
+  entryId: string | null;
+  sectionId: string | null;
+  selectedProfileIds: string[];
+  /** Set while a profile is being added, or given its birth date. */
+  profileForm: { kind: Profile["kind"]; profile?: Profile } | null;
+  /** After the first summary, a further entry returns to it without asking for a code. */
+  hasSeenSummary: boolean;
+  /** The order that holds this wizard's entries. */
+  orderId: string | null;
+  waitlistedEntryIds: string[];
+}
+
+/** The numbered steps, in order. */
+export function listSteps(hasExtras: boolean): WizardStep[] {
+  const steps: WizardStep[] = [
+    "section",
+    "performers",
+    "details",
+    "extras",
+    "code",
+    "summary",
+    "payment",
+  ];
+  return steps.filter((step) => step !== "extras" || hasExtras);
+}
+
+export function getNextStep(
+  { step, hasSeenSummary }: WizardProgress,
+  steps: WizardStep[],
+): WizardStep {
+  const nextStep = steps[steps.indexOf(step) + 1] ?? "confirmation";
+  return nextStep === "code" && hasSeenSummary ? "summary" : nextStep;
+}
+
+/** Null when Back closes the wizard. */
+export function getPreviousStep(
+  { step, hasSeenSummary, entryId }: WizardProgress,
+  steps: WizardStep[],
+): WizardStep | null {
+  if (step === "confirmation") return null;
+  if (step === "summary" && entryId === null) return null;
+  if (step === "summary") return steps[steps.indexOf("code") - 1] ?? null;
+  if (hasSeenSummary && (step === "section" || step === "code"))
+    return "summary";
+  return steps[steps.indexOf(step) - 1] ?? null;
+}
