@@ -19,3 +19,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
   };
 });
+
+jest.mock("expo-crypto", () => ({
+  randomUUID: jest.requireActual("node:crypto").randomUUID,
+}));
