@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import HighlightCard from "@/components/ui/HighlightCard";
 import Text from "@/components/ui/Text";
-import { formatPlacing } from "@/lib/results/labels";
+import { listPlacingParts } from "@/lib/results/labels";
 import type { EntryResult, Result } from "@/lib/results/queries";
-import { formatList, joinParts } from "@/lib/text";
+import { formatList } from "@/lib/text";
 import { spacing } from "@/lib/theme";
 import MedalSpotlight from "./MedalSpotlight";
 
@@ -25,6 +25,7 @@ export default function PlacingCard({
   const isAmongOthers = result.placing !== null && competitorCount > 1;
   const unplacedHeadline =
     result.awards.length > 0 ? "Award winner" : "Well done";
+  const [headline = unplacedHeadline, secondLine] = listPlacingParts(result);
 
   return (
     <HighlightCard accessible aria-live="polite" style={styles.card}>
@@ -38,17 +39,24 @@ export default function PlacingCard({
       />
       <View style={styles.text}>
         <Text variant="headline" color="onHighlight" isCentered>
-          {formatPlacing(result) || unplacedHeadline}
+          {headline}
         </Text>
+        {secondLine ? (
+          <Text variant="heading" color="onHighlight" isCentered>
+            {secondLine}
+          </Text>
+        ) : null}
         <Text variant="subheading" color="onHighlight" isCentered>
           {formatList(profileNames)}
         </Text>
         <Text variant="caption" color="onHighlightMuted" isCentered>
-          {joinParts(
-            sectionName,
-            isAmongOthers && `${competitorCount}\u00a0competitors`,
-          )}
+          {sectionName}
         </Text>
+        {isAmongOthers && (
+          <Text variant="caption" color="onHighlightMuted" isCentered>
+            {competitorCount} competitors
+          </Text>
+        )}
       </View>
     </HighlightCard>
   );

@@ -45,11 +45,11 @@ export default function PlacingListItem({
     >
       <StandingRow
         standing={placing}
-        title={joinParts(
-          placing.competitorNumber,
-          formatList(ownSummary?.profileNames ?? placing.publicNames),
+        title={formatList(ownSummary?.profileNames ?? placing.publicNames)}
+        subtitle={joinParts(
+          placing.competitorNumber && `No. ${placing.competitorNumber}`,
+          placing.title,
         )}
-        subtitle={placing.title}
         isTied={row.isTied}
         isOwn={ownSummary !== undefined}
         onPress={

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Badge from "@/components/ui/Badge";
-import Icon from "@/components/ui/Icon";
+import Icon, { type IconName } from "@/components/ui/Icon";
 import IconTile from "@/components/ui/IconTile";
 import Text from "@/components/ui/Text";
 import Touchable from "@/components/ui/Touchable";
@@ -11,7 +11,7 @@ import {
   type Standing,
 } from "@/lib/results/labels";
 import { joinParts } from "@/lib/text";
-import { spacing } from "@/lib/theme";
+import { spacing, type ColorName } from "@/lib/theme";
 import Medal from "./Medal";
 
 interface StandingRowProps {
@@ -23,7 +23,28 @@ interface StandingRowProps {
   onPress?(): void;
 }
 
-/** A medal, two lines of text, and a badge for each label and award. */
+function Distinction({
+  icon,
+  color,
+  label,
+}: {
+  icon: IconName;
+  color: ColorName;
+  label: string;
+}): ReactElement {
+  return (
+    <View style={styles.distinction}>
+      <View style={styles.distinctionIcon}>
+        <Icon name={icon} color={color} size={16} />
+      </View>
+      <Text variant="label" color={color} style={styles.text}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** A medal, two lines of text, and a line for a tie, a label and each award. */
 export default function StandingRow({
   standing,
   title,
@@ -43,7 +64,6 @@ export default function StandingRow({
     ...awardLabels,
     isOwn && "Yours",
   );
-  const hasBadges = isTied || placingLabel !== null || awards.length > 0;
 
   const content = (
     <>
@@ -59,25 +79,29 @@ export default function StandingRow({
             {subtitle}
           </Text>
         ) : null}
-        {hasBadges && (
-          <View style={styles.badges}>
-            {isTied && <Badge label="Equal" tone="neutral" />}
-            {placingLabel !== null && (
-              <Badge label={placingLabel} tone="success" />
-            )}
-            {awards.map(({ name, special }, index) => (
-              <Badge
-                key={index}
-                label={name}
-                icon={special ? "award" : "trophy"}
-                tone={special ? "warning" : "accent"}
-              />
-            ))}
-          </View>
+        {isTied && (
+          <Distinction
+            icon="group"
+            color="muted"
+            label={formatPlacing({ placing, placingLabel: null, isTied })}
+          />
         )}
+        {placingLabel !== null && (
+          <Distinction icon="star" color="success" label={placingLabel} />
+        )}
+        {awards.map(({ name, special }, index) => (
+          <Distinction
+            key={index}
+            label={name}
+            icon={special ? "award" : "trophy"}
+            color={special ? "warning" : "accent"}
+          />
+        ))}
       </View>
       {isOwn && <Badge label="Yours" tone="solid" />}
-      {onPress && <Icon name="chevronRight" color="muted" size={18} />}
+      {onPress && !isOwn && (
+        <Icon name="chevronRight" color="muted" size={18} />
+      )}
     </>
   );
 
@@ -109,10 +133,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1, gap: 1 },
-  badges: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: spacing.xs,
-    paddingTop: spacing.xs,
-  },
+  distinction: { flexDirection: "row", gap: spacing.xs, paddingTop: 2 },
+  distinctionIcon: { paddingTop: 1 },
 });

@@ -7,17 +7,22 @@ export type Standing = Pick<
   "placing" | "placingLabel" | "awards"
 >;
 
-/** `1st place`, `2nd equal · Honours` or `Highly Commended`; empty for an unplaced entry. */
-export function formatPlacing({
+type Rank = Omit<Standing, "awards"> & { isTied?: boolean };
+
+/** The placing and its label, each where present: `["2nd equal", "Honours"]`. */
+export function listPlacingParts({
   placing,
   placingLabel,
   isTied,
-}: Omit<Standing, "awards"> & { isTied?: boolean }): string {
-  const suffix = isTied ? "equal" : "place";
-  return joinParts(
-    placing !== null && `${formatOrdinal(placing)} ${suffix}`,
-    placingLabel,
-  );
+}: Rank): string[] {
+  const parts = placingLabel === null ? [] : [placingLabel];
+  if (placing === null) return parts;
+  return [`${formatOrdinal(placing)} ${isTied ? "equal" : "place"}`, ...parts];
+}
+
+/** `1st place`, `2nd equal · Honours` or `Highly Commended`; empty for an unplaced entry. */
+export function formatPlacing(rank: Rank): string {
+  return joinParts(...listPlacingParts(rank));
 }
 
 /** The placing and every award in one line; empty when there is neither. */

@@ -43,6 +43,20 @@ test("the demo family's results", async ({ page, server, openApp }) => {
   await captureText(page, "Show more results", "season");
 });
 
+test.describe("with motion", () => {
+  test.use({ contextOptions: { reducedMotion: "no-preference" } });
+
+  test("the first reveal", async ({ page, server, openApp }) => {
+    const { user, resultUrl, editResult, releaseSection } =
+      await arrangeJudgedEntry(server);
+    await editResult({ placing: 2 });
+    await openApp(resultUrl, user);
+    await page.getByText("Results not yet released").waitFor();
+    await releaseSection();
+    await captureText(page, "2nd place", "first-reveal");
+  });
+});
+
 test("before and after a release", async ({ page, server, openApp }) => {
   const { user, resultUrl, placingsUrl, releaseSection } =
     await arrangeJudgedEntry(server);

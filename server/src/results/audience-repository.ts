@@ -76,7 +76,7 @@ export function listReleasedSummaries(
     .all<Row<ResultSummary>>(
       `SELECT ${PERFORMANCE_COLUMNS}, profileIds, performerIds, placing, placingLabel, awards
        ${FROM_RELEASED_RESULTS} WHERE entries.userId = :userId
-       ORDER BY competitions.startDate DESC, placing NULLS LAST, entries.id`,
+       ORDER BY competitions.startDate DESC, placing NULLS LAST, placingLabel IS NULL, entries.id`,
       { userId },
     )
     .map((row) => ({

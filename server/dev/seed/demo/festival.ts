@@ -87,6 +87,9 @@ function judgeSection(
   const outcome = outcomesByTitle[ownEntry?.title ?? ""];
   const entryIds = runningOrder
     .filter((entry) => entry !== ownEntry)
+    .sort((first, second) =>
+      String(first.title).localeCompare(String(second.title)),
+    )
     .map(({ id }) => id);
   if (!ownEntry || !outcome) return createSampleResults(entryIds);
 
@@ -102,7 +105,7 @@ function judgeSection(
   );
 }
 
-/** `outcomesByTitle` decides the demo family's entries; the others rank in running order. */
+/** `outcomesByTitle` decides the demo family's entries; the others rank by title. */
 export function writeResults(
   context: Context,
   { id, hostId }: Competition,
