@@ -109,6 +109,9 @@ describe("a store build with every service configured", () => {
     );
 
     expect(Object.fromEntries(descriptions)).toEqual({
+      // A build phase of expo-dev-launcher removes this one from a Release build.
+      NSLocalNetworkUsageDescription:
+        expect.stringContaining("Expo Dev Launcher"),
       NSLocationWhenInUseUsageDescription:
         "Sidestage uses your location to show how far away competitions are, and to alert you to new ones nearby.",
     });
