@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import IconTile from "@/components/ui/IconTile";
-import ListRow from "@/components/ui/ListRow";
 import SegmentedControl from "@/components/ui/SegmentedControl";
+import Text from "@/components/ui/Text";
 import {
   useDistanceUnitSetting,
   type DistanceUnit,
@@ -14,26 +14,34 @@ const OPTIONS: { value: DistanceUnit; label: string }[] = [
   { value: "mi", label: "miles" },
 ];
 
+/** Unlike a ListRow, it wraps the control onto a second line when large text needs the width. */
 export default function DistanceUnitRow(): ReactElement {
   const [unit, changeUnit] = useDistanceUnitSetting();
   return (
-    <ListRow
-      title="Distance"
-      leading={<IconTile icon="ruler" />}
-      action={
-        <View style={styles.control}>
-          <SegmentedControl
-            label="Distance unit"
-            options={OPTIONS}
-            value={unit}
-            onChange={changeUnit}
-          />
-        </View>
-      }
-    />
+    <View style={styles.row}>
+      <IconTile icon="ruler" />
+      <Text variant="bodyStrong">Distance</Text>
+      <View style={styles.control}>
+        <SegmentedControl
+          label="Distance unit"
+          options={OPTIONS}
+          value={unit}
+          onChange={changeUnit}
+        />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  control: { width: 124, marginRight: spacing.xs },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  control: { flexBasis: 124, marginLeft: "auto" },
 });

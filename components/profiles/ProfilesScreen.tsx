@@ -1,9 +1,11 @@
 import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Button from "@/components/ui/Button";
 import CardSegment from "@/components/ui/CardSegment";
 import EmptyState from "@/components/ui/EmptyState";
+import IconButton from "@/components/ui/IconButton";
 import QueryBoundary from "@/components/ui/QueryBoundary";
 import Screen from "@/components/ui/Screen";
 import SearchField from "@/components/ui/SearchField";
@@ -16,7 +18,17 @@ import ProfileRow from "./ProfileRow";
 export default function ProfilesScreen(): ReactElement {
   const profilesQuery = useProfiles();
   return (
-    <Screen title="Performers and groups" query={profilesQuery}>
+    <Screen
+      title="Performers and groups"
+      query={profilesQuery}
+      actions={
+        <IconButton
+          icon="personAdd"
+          label="Add performer"
+          onPress={() => router.push("/profiles/new")}
+        />
+      }
+    >
       <QueryBoundary query={profilesQuery}>
         {(profiles) => (
           <ProfileList profiles={profiles} onRefresh={profilesQuery.refetch} />

@@ -72,6 +72,8 @@ const useStyles = createThemedStyles((colors) => ({
   field: { gap: 6 },
   input: {
     height: 56,
+    // With text this narrow, a tap on any cell puts the caret after the last digit.
+    fontSize: 1,
     color: colors.text,
     outlineStyle: "solid",
     outlineWidth: 0,

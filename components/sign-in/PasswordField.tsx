@@ -30,7 +30,7 @@ export default function PasswordField({
       enterKeyHint="done"
       hint={
         isNew
-          ? `At least ${MIN_PASSWORD_LENGTH} characters. A few words together work well.`
+          ? `At least ${MIN_PASSWORD_LENGTH} characters. Try a short phrase.`
           : undefined
       }
       trailing={

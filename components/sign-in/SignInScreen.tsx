@@ -6,10 +6,11 @@ import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import OfflineBanner from "@/components/ui/OfflineBanner";
 import ScrollContent from "@/components/ui/ScrollContent";
+import { useTransferGuestUnit } from "@/lib/account/distance-unit";
 import { navigateBack } from "@/lib/navigation";
 import { useCompleteSignIn } from "@/lib/session/hooks";
 import { isSessionExpiredAtom } from "@/lib/session/session";
-import type { PendingIdentity } from "@/lib/sign-in/queries";
+import type { NewSession, PendingIdentity } from "@/lib/sign-in/queries";
 import { PROVIDER_NAMES } from "@/lib/sign-in/social-sign-in";
 import { createThemedStyles } from "@/lib/theme";
 import CodeStep from "./CodeStep";
@@ -37,6 +38,7 @@ export default function SignInScreen(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const completeSignIn = useCompleteSignIn();
+  const transferGuestUnit = useTransferGuestUnit();
   const isSessionExpired = useAtomValue(isSessionExpiredAtom);
   const [step, setStep] = useState<Step>({ name: "email" });
   const [email, setEmail] = useState("");
@@ -53,6 +55,11 @@ export default function SignInScreen(): ReactElement {
     );
     return () => subscription.remove();
   }, [step]);
+
+  function handleSignedIn(session: NewSession): void {
+    completeSignIn(session);
+    transferGuestUnit();
+  }
 
   function requestEmailForIdentity(identity: PendingIdentity): void {
     setEmail(identity.email ?? email);
@@ -93,7 +100,7 @@ export default function SignInScreen(): ReactElement {
                 onPress={() => setStep({ name: "password" })}
               />
               <ProviderButtons
-                onSignedIn={completeSignIn}
+                onSignedIn={handleSignedIn}
                 onEmailRequired={requestEmailForIdentity}
               />
             </>
@@ -122,14 +129,14 @@ export default function SignInScreen(): ReactElement {
             <CodeStep
               email={email.trim()}
               linkToken={step.identity?.linkToken}
-              onSignedIn={completeSignIn}
+              onSignedIn={handleSignedIn}
               onBack={showPreviousStep}
             />
           )}
           {step.name === "password" && (
             <PasswordStep
               {...emailProps}
-              onSignedIn={completeSignIn}
+              onSignedIn={handleSignedIn}
               onResetCodeSent={() => setStep({ name: "password_reset" })}
               onBack={showPreviousStep}
             />
@@ -137,7 +144,7 @@ export default function SignInScreen(): ReactElement {
           {step.name === "password_reset" && (
             <PasswordResetStep
               email={email.trim()}
-              onSignedIn={completeSignIn}
+              onSignedIn={handleSignedIn}
               onBack={showPreviousStep}
             />
           )}

@@ -1,4 +1,4 @@
-import { useAtomValue, useSetAtom } from "jotai";
+import { useAtom, useAtomValue, useSetAtom } from "jotai";
 import { describeError } from "@/lib/api/error-messages";
 import { useIsSignedIn, useUser } from "@/lib/session/hooks";
 import { createStoredAtom } from "@/lib/storage/stored-atom";
@@ -7,16 +7,16 @@ import { useEditUser, type User } from "./queries";
 
 export type DistanceUnit = User["distanceUnit"];
 
-const guestUnitAtom = createStoredAtom<DistanceUnit>(
+const guestUnitAtom = createStoredAtom<DistanceUnit | null>(
   "device",
   "distance-unit",
-  "km",
+  null,
 );
 
 /** The account's unit, or for a guest the one chosen on this device. */
 export function useDistanceUnit(): DistanceUnit {
   const guestUnit = useAtomValue(guestUnitAtom);
-  return useUser().data?.distanceUnit ?? guestUnit;
+  return useUser().data?.distanceUnit ?? guestUnit ?? "km";
 }
 
 /** Shows a choice while it is being saved, and reverts it with a message when saving fails. */
@@ -42,4 +42,15 @@ export function useDistanceUnitSetting(): [
     ? editUser.variables.distanceUnit
     : undefined;
   return [pendingUnit ?? savedUnit, changeUnit];
+}
+
+/** Returns a function that moves a guest's choice to the account that has just signed in. */
+export function useTransferGuestUnit(): () => void {
+  const [guestUnit, setGuestUnit] = useAtom(guestUnitAtom);
+  const editUser = useEditUser();
+  return () => {
+    if (!guestUnit) return;
+    editUser.mutate({ distanceUnit: guestUnit });
+    setGuestUnit(null);
+  };
 }

@@ -68,6 +68,19 @@ test("a guest who taps a heart signs in, and the heart is set", async () => {
   ).toBeOnTheScreen();
 });
 
+test("a guest's choice of miles carries over to the account", async () => {
+  await launchApp(server, { url: "/account" });
+  await pressControl("miles", "radio");
+  await pressControl("Sign in");
+
+  await enterText("6-digit code", await requestCode(createEmailAddress()));
+
+  await screen.findByText("Who’s performing?");
+  expect(
+    await screen.findByRole("radio", { name: "miles", checked: true }),
+  ).toBeOnTheScreen();
+});
+
 test("a user signs in with a password", async () => {
   const user = await createUser(server);
   await user.client.put("/me/password", { password: PASSWORD });
