@@ -3,10 +3,8 @@ import { StyleSheet, View } from "react-native";
 import IconTile from "@/components/ui/IconTile";
 import SegmentedControl from "@/components/ui/SegmentedControl";
 import Text from "@/components/ui/Text";
-import {
-  useDistanceUnitSetting,
-  type DistanceUnit,
-} from "@/lib/account/distance-unit";
+import { useDistanceUnitSetting } from "@/lib/account/distance-unit";
+import type { DistanceUnit } from "@/lib/location/distance";
 import { spacing } from "@/lib/theme";
 
 const OPTIONS: { value: DistanceUnit; label: string }[] = [

@@ -1,11 +1,10 @@
 import { useAtom, useAtomValue, useSetAtom } from "jotai";
 import { describeError } from "@/lib/api/error-messages";
+import type { DistanceUnit } from "@/lib/location/distance";
 import { useIsSignedIn, useUser } from "@/lib/session/hooks";
 import { createStoredAtom } from "@/lib/storage/stored-atom";
 import { useShowToast } from "@/lib/toast";
-import { useEditUser, type User } from "./queries";
-
-export type DistanceUnit = User["distanceUnit"];
+import { useEditUser } from "./queries";
 
 const guestUnitAtom = createStoredAtom<DistanceUnit | null>(
   "device",
