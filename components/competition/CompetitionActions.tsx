@@ -7,13 +7,19 @@ import Text from "@/components/ui/Text";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { useNow } from "@/lib/clock";
 import { hasFinished } from "@/lib/competitions/entry-window";
-import type { Competition } from "@/lib/competitions/queries";
+import type {
+  Competition,
+  CompetitionSummary,
+} from "@/lib/competitions/queries";
 import { useRequireSession } from "@/lib/session/hooks";
 import { spacing } from "@/lib/theme";
 import { formatDateTime } from "@/lib/time";
 
+/** The detail fields are absent until the full record has loaded. */
+type KnownCompetition = CompetitionSummary & Partial<Competition>;
+
 interface CompetitionActionsProps {
-  competition: Competition;
+  competition: KnownCompetition;
   onEnter(): void;
 }
 
@@ -74,11 +80,11 @@ export default function CompetitionActions({
 }
 
 function getEntryAction(
-  competition: Competition,
+  competition: KnownCompetition,
   isOnline: boolean,
   onPress: () => void,
 ): MainAction {
-  if (competition.sections.length === 0)
+  if (competition.sections?.length === 0)
     return { label: "Enter", note: "The host hasn’t added any sections yet." };
   if (!isOnline)
     return { label: "Enter", note: "Connect to the internet to enter." };
@@ -97,7 +103,7 @@ function getEntryAction(
 }
 
 function getClosedAction(
-  { id, hasPublicResults, scheduleStatus }: Competition,
+  { id, hasPublicResults, scheduleStatus }: KnownCompetition,
   isFinished: boolean,
 ): MainAction {
   const hasSchedule = scheduleStatus === "published";

@@ -6,20 +6,26 @@ import { Keyboard, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import CardSegment from "@/components/ui/CardSegment";
 import OfflineBanner from "@/components/ui/OfflineBanner";
+import QueryBoundary from "@/components/ui/QueryBoundary";
 import SegmentedControl from "@/components/ui/SegmentedControl";
 import EntryWizard from "@/components/wizard/EntryWizard";
 import { useIsOnline } from "@/lib/api/connectivity";
 import type { Schemas } from "@/lib/api/types";
-import type { Competition } from "@/lib/competitions/queries";
+import type {
+  Competition,
+  CompetitionSummary,
+} from "@/lib/competitions/queries";
 import { useSectionSearch } from "@/lib/competitions/section-search";
 import { useIsSheetOpen } from "@/lib/open-sheets";
 import { usePullToRefresh } from "@/lib/pull-to-refresh";
 import { useRequireSession } from "@/lib/session/hooks";
 import { createThemedStyles, spacing } from "@/lib/theme";
-import AboutTab from "./AboutTab";
 import CompetitionActions from "./CompetitionActions";
+import CompetitionLinks from "./CompetitionLinks";
 import ExtrasTab from "./ExtrasTab";
 import Hero, { HERO_HEIGHT } from "./Hero";
+import HostDetails from "./HostDetails";
+import KeyFacts from "./KeyFacts";
 import SectionFilters from "./SectionFilters";
 import SectionRow from "./SectionRow";
 import TopBar, { TOP_BAR_HEIGHT, TopBarSpace } from "./TopBar";
@@ -27,24 +33,26 @@ import TopBar, { TOP_BAR_HEIGHT, TopBarSpace } from "./TopBar";
 type Tab = "about" | "sections" | "extras";
 
 interface CompetitionContentProps {
-  competition: Competition;
+  /** From the list until `query` has the full record, so the screen opens at once and offline. */
+  summary: CompetitionSummary;
   query: UseQueryResult<Competition>;
 }
 
 export default function CompetitionContent({
-  competition,
+  summary,
   query,
 }: CompetitionContentProps): ReactElement {
   const styles = useStyles();
+  const competition = query.data;
   const [tab, setTab] = useState<Tab>("about");
   const [isPosterHidden, setIsPosterHidden] = useState(false);
   const [wizardTarget, setWizardTarget] = useState<{
     sectionId?: string;
   } | null>(null);
-  const search = useSectionSearch(competition.sections);
+  const search = useSectionSearch(competition?.sections);
   const pullToRefresh = usePullToRefresh(query.refetch);
   const requireSession = useRequireSession();
-  const canEnter = useIsOnline() && competition.entryWindowState !== "closed";
+  const canEnter = useIsOnline() && summary.entryWindowState !== "closed";
   const listRef = useRef<FlashListRef<Schemas["Section"]>>(null);
 
   // With the poster in place, the keyboard would cover every search result.
@@ -69,7 +77,8 @@ export default function CompetitionContent({
         <TopBarSpace />
       ) : (
         <Hero
-          competition={competition}
+          competition={summary}
+          hostName={competition?.hostName}
           banner={<OfflineBanner query={query} />}
         />
       )}
@@ -82,24 +91,33 @@ export default function CompetitionContent({
             { value: "about", label: "About" },
             {
               value: "sections",
-              label: `Sections ${competition.sections.length}`,
+              label: competition
+                ? `Sections ${competition.sections.length}`
+                : "Sections",
             },
             { value: "extras", label: "Extras" },
           ]}
         />
-        {tab === "about" && <AboutTab competition={competition} />}
-        {tab === "sections" && <SectionFilters search={search} />}
-        {tab === "extras" && <ExtrasTab competition={competition} />}
+        {tab === "about" && competition && (
+          <CompetitionLinks competition={competition} />
+        )}
+        {tab === "about" && <KeyFacts competition={summary} />}
+        <QueryBoundary query={query} isInline>
+          {(loaded) => (
+            <>
+              {tab === "about" && <HostDetails competition={loaded} />}
+              {tab === "sections" && <SectionFilters search={search} />}
+              {tab === "extras" && <ExtrasTab competition={loaded} />}
+            </>
+          )}
+        </QueryBoundary>
       </View>
     </View>
   );
 
   return (
     <View style={styles.screen}>
-      <TopBar
-        competition={competition}
-        isOpaque={isPosterHidden || isSearching}
-      />
+      <TopBar competition={summary} isOpaque={isPosterHidden || isSearching} />
       <FlashList
         ref={listRef}
         {...pullToRefresh}
@@ -115,7 +133,7 @@ export default function CompetitionContent({
           >
             <SectionRow
               section={item}
-              competition={competition}
+              competition={summary}
               onPress={canEnter ? () => openWizard(item.id) : undefined}
             />
           </CardSegment>
@@ -131,10 +149,13 @@ export default function CompetitionContent({
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
       />
-      <CompetitionActions competition={competition} onEnter={openWizard} />
+      <CompetitionActions
+        competition={competition ?? summary}
+        onEnter={openWizard}
+      />
       {wizardTarget && (
         <EntryWizard
-          competitionId={competition.id}
+          competitionId={summary.id}
           sectionId={wizardTarget.sectionId}
           onClose={() => setWizardTarget(null)}
         />

@@ -9,7 +9,7 @@ import { formatPrice } from "@/lib/competitions/labels";
 import type { Competition } from "@/lib/competitions/queries";
 
 const DESCRIPTION_BY_CHARGE_MODE: Record<Schemas["ChargeMode"], string> = {
-  optional: "Optional. Add it when you enter, or later",
+  optional: "Optional, now or later",
   per_account: "Compulsory, once for your family",
   per_performer: "Compulsory, once for each performer",
 };

@@ -6,9 +6,15 @@ import Icon from "@/components/ui/Icon";
 import Text from "@/components/ui/Text";
 import Touchable from "@/components/ui/Touchable";
 import { TYPE_NAMES } from "@/lib/competitions/labels";
-import type { Competition } from "@/lib/competitions/queries";
+import type { CompetitionSummary } from "@/lib/competitions/queries";
 import { joinParts } from "@/lib/text";
-import { createThemedStyles, radii, spacing, useColors } from "@/lib/theme";
+import {
+  createThemedStyles,
+  radii,
+  spacing,
+  typography,
+  useColors,
+} from "@/lib/theme";
 import Poster from "./Poster";
 import PosterSheet from "./PosterSheet";
 
@@ -16,12 +22,18 @@ import PosterSheet from "./PosterSheet";
 export const HERO_HEIGHT = 196;
 
 interface HeroProps {
-  competition: Competition;
+  competition: CompetitionSummary;
+  /** Undefined until the full record has loaded. */
+  hostName: string | undefined;
   /** Shown between the poster and the title. */
   banner: ReactNode;
 }
 
-export default function Hero({ competition, banner }: HeroProps): ReactElement {
+export default function Hero({
+  competition,
+  hostName,
+  banner,
+}: HeroProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isPosterOpen, setIsPosterOpen] = useState(false);
@@ -59,8 +71,8 @@ export default function Hero({ competition, banner }: HeroProps): ReactElement {
         <Text role="heading" variant="headline">
           {name}
         </Text>
-        <Text variant="caption" color="muted">
-          {competition.hostName}
+        <Text variant="caption" color="muted" style={styles.hostName}>
+          {hostName}
         </Text>
       </View>
       {isPosterOpen && posterUrl && (
@@ -101,5 +113,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.backdrop,
   },
+  hostName: { minHeight: typography.caption.lineHeight },
   titles: { gap: 2, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
 }));

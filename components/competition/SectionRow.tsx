@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import Badge, { type BadgeProps } from "@/components/ui/Badge";
 import ListRow from "@/components/ui/ListRow";
 import Text from "@/components/ui/Text";
 import type { Schemas } from "@/lib/api/types";
@@ -16,12 +17,14 @@ const LOW_CAPACITY = 3;
 interface SectionRowProps {
   section: Schemas["Section"];
   competition: Pick<Competition, "currency" | "entryWindowState">;
+  badge?: BadgeProps;
   onPress?(): void;
 }
 
 export default function SectionRow({
   section,
   competition,
+  badge,
   onPress,
 }: SectionRowProps): ReactElement {
   const { sectionNumber, name, remainingCapacity } = section;
@@ -44,6 +47,7 @@ export default function SectionRow({
               {describeAvailability(section)}
             </Text>
           )}
+          {badge && <Badge {...badge} />}
         </View>
       }
     />

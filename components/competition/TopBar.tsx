@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import FavouriteButton from "@/components/favourites/FavouriteButton";
 import IconButton from "@/components/ui/IconButton";
 import Text from "@/components/ui/Text";
-import type { Competition } from "@/lib/competitions/queries";
+import type { CompetitionSummary } from "@/lib/competitions/queries";
 import { shareCompetition } from "@/lib/competitions/share";
 import { navigateBack } from "@/lib/navigation";
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from "@/lib/theme";
@@ -22,7 +22,7 @@ export const TOP_BAR_HEIGHT = MIN_TOUCH_SIZE + 2 * spacing.sm;
 const FADE_TIMING = { duration: 150 };
 
 interface TopBarProps {
-  competition: Competition;
+  competition: CompetitionSummary;
   /** The bar floats over the poster, and gains a background and a title once that has scrolled away. */
   isOpaque: boolean;
 }

@@ -7,7 +7,7 @@ import Text from "@/components/ui/Text";
 import { useDistanceUnit } from "@/lib/account/distance-unit";
 import { useAdapters } from "@/lib/adapters";
 import { COUNTRY_NAMES } from "@/lib/competitions/labels";
-import type { Competition } from "@/lib/competitions/queries";
+import type { CompetitionSummary } from "@/lib/competitions/queries";
 import {
   calculateDistanceKm,
   formatCoordinates,
@@ -23,7 +23,7 @@ const RING_SIZES = [76, 120, 176];
 export default function Venue({
   competition,
 }: {
-  competition: Competition;
+  competition: CompetitionSummary;
 }): ReactElement {
   const styles = useStyles();
   const { VenueMap } = useAdapters();
@@ -60,7 +60,7 @@ export default function Venue({
 function VenueCard({
   competition,
 }: {
-  competition: Competition;
+  competition: CompetitionSummary;
 }): ReactElement {
   const styles = useStyles();
   return (

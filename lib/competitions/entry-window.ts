@@ -1,5 +1,4 @@
 import type { Schemas } from "@/lib/api/types";
-import { joinParts } from "@/lib/text";
 import type { Tone } from "@/lib/theme";
 import {
   countDaysUntil,
@@ -87,12 +86,10 @@ export function describeEntryWindow(
     formatDayCount(
       countDaysUntil(getDateInZone(instant, timeZone), now, timeZone),
     );
-  const lateEntries =
-    lateCloseAt && `late entries to ${formatInstant(lateCloseAt)}`;
-  const dates = joinParts(
-    `${formatInstant(entriesOpenAt)} to ${formatInstant(entriesCloseAt)}`,
-    lateEntries,
-  );
+  const lateLine = lateCloseAt
+    ? `\nLate entries to ${formatInstant(lateCloseAt)}`
+    : "";
+  const dates = `${formatInstant(entriesOpenAt)} to ${formatInstant(entriesCloseAt)}${lateLine}`;
 
   if (isWindowOutdated(competition, now))
     return { title: "Entry dates", detail: dates, tone: "neutral" };
@@ -106,16 +103,13 @@ export function describeEntryWindow(
     case "open":
       return {
         title: `Entries close ${formatDistance(entriesCloseAt)}`,
-        detail: joinParts(formatInstant(entriesCloseAt), lateEntries),
+        detail: formatInstant(entriesCloseAt) + lateLine,
         tone: "success",
       };
     case "late":
       return {
         title: `Late entries close ${formatDistance(lateCloseAt ?? entriesCloseAt)}`,
-        detail: joinParts(
-          formatInstant(lateCloseAt ?? entriesCloseAt),
-          "needs a code from the host",
-        ),
+        detail: `${formatInstant(lateCloseAt ?? entriesCloseAt)}\nYou need a late entry code from the host`,
         tone: "warning",
       };
     case "closed":

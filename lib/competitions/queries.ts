@@ -62,6 +62,19 @@ export function useCompetition(id: string): UseQueryResult<Competition> {
   });
 }
 
+/** The competition's summary in a cached list. It starts no request. */
+export function useListedCompetition(
+  id: string,
+): CompetitionSummary | undefined {
+  const upcoming =
+    useQuery({ ...createCompetitionsQuery(useApi()), enabled: false }).data ??
+    [];
+  const finished = useFinishedCompetitions(false).data ?? [];
+  const hasId = (competition: CompetitionSummary): boolean =>
+    competition.id === id;
+  return upcoming.find(hasId) ?? finished.find(hasId);
+}
+
 /** Newest first. */
 export function useFinishedCompetitions(
   isEnabled: boolean,

@@ -6,6 +6,8 @@ import { SECTION_KIND_NAMES } from "./labels";
 type Section = Schemas["Section"];
 type Kind = Section["kind"];
 
+const NO_SECTIONS: Section[] = [];
+
 export interface SectionSearch {
   searchText: string;
   setSearchText(searchText: string): void;
@@ -18,7 +20,7 @@ export interface SectionSearch {
 }
 
 /** Matches the number, the name and the kind. The section with exactly the typed number comes first. */
-export function useSectionSearch(sections: Section[]): SectionSearch {
+export function useSectionSearch(sections = NO_SECTIONS): SectionSearch {
   const [searchText, setSearchText] = useState("");
   const [kind, setKind] = useState<Kind | null>(null);
 

@@ -1,6 +1,6 @@
 import { Platform, Share } from "react-native";
 import { formatFullDateRange } from "./labels";
-import type { Competition } from "./queries";
+import type { CompetitionSummary } from "./queries";
 
 export async function shareCompetition({
   name,
@@ -8,7 +8,7 @@ export async function shareCompetition({
   endDate,
   venueName,
   shareUrl,
-}: Competition): Promise<void> {
+}: CompetitionSummary): Promise<void> {
   const summary = `${name}, ${formatFullDateRange(startDate, endDate)} at ${venueName}`;
   // Android ignores `url`, and iOS builds the link preview from it.
   await Share.share(

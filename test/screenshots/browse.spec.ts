@@ -16,8 +16,14 @@ function createDeferred() {
   return { promise, resolve };
 }
 
+/** In a browser, FlashList throws if rows are removed before their first layout is reported. */
+async function searchCompetitions(page, text) {
+  await page.getByTestId("competition-card").first().hover();
+  await page.getByLabel("Search competitions").fill(text);
+}
+
 async function openCompetition(page, name) {
-  await page.getByLabel("Search competitions").fill(name);
+  await searchCompetitions(page, name);
   await page.getByRole("button", { name: new RegExp(`^${name}`) }).click();
   await expect(page.getByRole("heading", { name })).toBeVisible();
 }
@@ -59,8 +65,9 @@ test("Competition Detail", async ({ page, openApp }) => {
   await page.getByText("Contact the host").scrollIntoViewIfNeeded();
   await captureState(page, "competition/terms");
   await page.getByRole("radio", { name: /^Sections/ }).click();
-  await page.getByLabel("Search sections").fill("tap");
   await captureState(page, "competition/sections");
+  await page.getByLabel("Search sections").fill("tuba");
+  await captureState(page, "competition/no-sections-match");
   await page.getByRole("radio", { name: "Extras" }).click();
   await captureState(page, "competition/extras");
   await page.getByRole("button", { name: "View the whole poster" }).click();
@@ -78,6 +85,8 @@ test("offline, before entries open", async ({ page, context, openApp }) => {
   await captureState(page, "competition/offline");
   await page.getByRole("button", { name: "Back" }).click();
   await captureState(page, "browse/offline");
+  await openCompetition(page, "Bath Piano Festival");
+  await captureState(page, "competition/offline-from-list");
 });
 
 test("Competition Detail while loading, then not found", async ({
@@ -114,7 +123,7 @@ test("long names without posters", async ({ page, server, openApp }) => {
     });
   }
   await openApp();
-  await page.getByLabel("Search competitions").fill("manawatu");
+  await searchCompetitions(page, "manawatu");
   await captureState(page, "browse/long-names");
   await openCompetition(page, `${name} in speech`);
   await page.getByRole("radio", { name: /^Sections/ }).click();

@@ -63,7 +63,6 @@ export function getCompetitionDetail(
     paymentMethods: getOfferedPaymentMethods(context, competition),
     hostName: host.name,
     hostEmail: host.email,
-    shareUrl: getShareUrl(context, id),
     hasPublicResults: hasReleasedSection(context.database, id),
     sections: getSectionsWithAvailability(context, id),
     extras: getExtras(context, id),
@@ -79,5 +78,6 @@ function addPublicFields(
     ...competition,
     ...getEntryWindow(competition, now),
     posterUrl: getPosterUrl(context, competition),
+    shareUrl: getShareUrl(context, competition.id),
   };
 }

@@ -206,7 +206,8 @@ const summaryFields = {
   resultsReleasedAt: instantSchema.nullable(),
 };
 
-const entryWindowFields = {
+const publicFields = {
+  shareUrl: z.string(),
   entryWindowState: entryWindowStateSchema,
   entryWindowChangesAt: instantSchema
     .nullable()
@@ -222,7 +223,7 @@ const detailFields = {
 };
 
 export const competitionSummarySchema = z
-  .object({ ...summaryFields, ...entryWindowFields })
+  .object({ ...summaryFields, ...publicFields })
   .meta({ id: "CompetitionSummary" });
 export type CompetitionSummary = z.infer<typeof competitionSummarySchema>;
 
@@ -231,11 +232,10 @@ export const competitionListSchema = createListSchema(competitionSummarySchema);
 export const competitionDetailSchema = z
   .object({
     ...summaryFields,
-    ...entryWindowFields,
+    ...publicFields,
     ...detailFields,
     hostName: z.string(),
     hostEmail: z.string(),
-    shareUrl: z.string(),
     hasPublicResults: z.boolean().meta({
       description: "True once the results of any section are released",
     }),
