@@ -1,1 +1,6 @@
-export function useTicketPrefetch(): void {}
+import { useTickets } from "./queries";
+
+/** Keeps the tickets stored on the phone, so that one opens at the door without ever having been viewed. */
+export function useTicketPrefetch(): void {
+  useTickets();
+}

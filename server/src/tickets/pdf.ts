@@ -12,19 +12,18 @@ import { listIssuedTickets } from "./repository.ts";
 export function buildTicketsPdf(
   context: Context,
   userId: string,
-  orderId: string,
+  competitionId: string,
 ): PdfContent {
   const tickets = listIssuedTickets(context.database, userId).filter(
-    (ticket) => ticket.orderId === orderId,
+    (ticket) => ticket.competitionId === competitionId,
   );
-  const [firstTicket] = tickets;
-  if (!firstTicket) {
-    throw new ApiError("not_found", `Order ${orderId} has no issued tickets`);
+  if (tickets.length === 0) {
+    throw new ApiError(
+      "not_found",
+      `The account has no tickets for competition ${competitionId}`,
+    );
   }
-  const competition = getPublishedCompetition(
-    context,
-    firstTicket.competitionId,
-  );
+  const competition = getPublishedCompetition(context, competitionId);
   const host = getHost(context, competition.hostId);
   const user = getUser(context, userId);
   const dates = [...new Set([competition.startDate, competition.endDate])];

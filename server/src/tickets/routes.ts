@@ -28,9 +28,9 @@ export const routes: Route[] = [
   }),
   defineRoute({
     operationId: "getTicketsPdf",
-    summary: "Download a paid order's tickets",
+    summary: "Download the account's tickets for a competition",
     method: "get",
-    path: "/orders/:id/tickets.pdf",
+    path: "/competitions/:id/tickets.pdf",
     security: "userSession",
     params: idParamsSchema,
     response: PDF_CONTENT,

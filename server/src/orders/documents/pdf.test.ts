@@ -72,7 +72,7 @@ test("a receipt of 200 entries lists every one", async () => {
   expect(text).toContain("Total (NZD) $5,000.00");
 });
 
-test.each(["invoice.pdf", "receipt.pdf", "tickets.pdf"])(
+test.each(["invoice.pdf", "receipt.pdf"])(
   "a held order has no %s",
   async (fileName) => {
     const { entrant, section } = await arrangeCompetition();
