@@ -7,13 +7,10 @@ import { useIsSignedIn } from "../session/hooks";
 export type Ticket = Schemas["Ticket"];
 export type TicketOffer = Schemas["TicketOffer"];
 
-export const TICKETS_QUERY_KEY = ["user", "tickets"] as const;
-export const TICKET_OFFERS_QUERY_KEY = ["public", "ticket-offers"] as const;
-
 export function useTickets(): UseQueryResult<Ticket[]> {
   const api = useApi();
   return useQuery({
-    queryKey: TICKETS_QUERY_KEY,
+    queryKey: ["user", "tickets"],
     queryFn: async () => (await readResponse(api.GET("/tickets"))).items,
     enabled: useIsSignedIn(),
   });
@@ -24,7 +21,8 @@ export function useTicketOffer(
 ): UseQueryResult<TicketOffer> {
   const api = useApi();
   return useQuery({
-    queryKey: [...TICKET_OFFERS_QUERY_KEY, competitionId],
+    // Under the competition's key, so that a change to an order refreshes what is left.
+    queryKey: ["public", "competition", competitionId, "ticket-offer"],
     queryFn: () =>
       readResponse(
         api.GET("/competitions/{id}/ticket-types", {

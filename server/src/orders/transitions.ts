@@ -114,7 +114,7 @@ export function failOrder(
   );
   return saveOrder(context, {
     ...order,
-    state: "failed",
+    state: order.state === "refunded" ? "refunded" : "failed",
     failureReason,
     holdExpiresAt: null,
     refundDueMinor: order.paidMinor - order.refundedMinor,

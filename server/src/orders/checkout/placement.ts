@@ -98,7 +98,7 @@ export function findReplaceableOrder(
     "Order",
     orderId,
   );
-  if (order.state === "failed") return undefined;
+  if (order.failureReason !== null) return undefined;
   if (order.holdExpiresAt !== null) return order;
   throw new ApiError(
     "invalid_state",

@@ -2,7 +2,7 @@ import type { RequestHandler } from "express";
 import type { Context } from "../../context.ts";
 import { entrySchema } from "../../entries/schemas.ts";
 import { createListSchema, idParamsSchema } from "../../http/fields.ts";
-import { limitFailuresByKey } from "../../http/rate-limit.ts";
+import { limitFailuresByAccount } from "../../http/rate-limit.ts";
 import { defineRoute, type Route } from "../../http/route.ts";
 import { appliedCodeSchema } from "../codes/schemas.ts";
 import { describeRequest } from "../idempotency.ts";
@@ -27,10 +27,10 @@ import { acceptInvite, joinWaitlist } from "./waitlist-orders.ts";
 
 /** Limits an account's refused requests that carry codes, so that codes cannot be guessed. */
 function limitCodeGuesses(): RequestHandler[] {
-  const limitFailures = limitFailuresByKey(
-    { limit: 200, windowMinutes: 15 },
-    (request) => request.res?.locals.caller.userId,
-  );
+  const limitFailures = limitFailuresByAccount({
+    limit: 200,
+    windowMinutes: 15,
+  });
   return [
     (request, response, next) =>
       request.body?.codes?.length > 0
