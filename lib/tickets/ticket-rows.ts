@@ -11,20 +11,28 @@ export type TicketListRow =
       ticketCount: number;
     };
 
-function groupByCompetition(tickets: Ticket[]): Ticket[][] {
-  const groups = new Map<string, Ticket[]>();
+interface TicketGroup {
+  competition: Ticket["competition"];
+  tickets: Ticket[];
+}
+
+function groupByCompetition(tickets: Ticket[]): TicketGroup[] {
+  const groups = new Map<string, TicketGroup>();
   for (const ticket of tickets) {
-    const group = groups.get(ticket.competitionId) ?? [];
-    group.push(ticket);
-    groups.set(ticket.competitionId, group);
+    const { competition } = ticket;
+    const group = groups.get(competition.id) ?? { competition, tickets: [] };
+    group.tickets.push(ticket);
+    groups.set(competition.id, group);
   }
   return [...groups.values()].sort((first, second) =>
-    first[0].competition.startsAt.localeCompare(second[0].competition.startsAt),
+    first.competition.startsAt.localeCompare(second.competition.startsAt),
   );
 }
 
-function buildGroupRows(tickets: Ticket[]): TicketListRow[] {
-  const { competition } = tickets[0];
+function buildGroupRows({
+  competition,
+  tickets,
+}: TicketGroup): TicketListRow[] {
   return [
     { kind: "competition", key: competition.id, competition },
     ...tickets.map((ticket, index): TicketListRow => ({
@@ -42,8 +50,8 @@ export function buildTicketRows(
   tickets: Ticket[],
   now: number,
 ): TicketListRow[] {
-  const hasEnded = ([ticket]: Ticket[]): boolean =>
-    Date.parse(ticket.competition.endsAt) <= now;
+  const hasEnded = ({ competition }: TicketGroup): boolean =>
+    Date.parse(competition.endsAt) <= now;
   const groups = groupByCompetition(tickets);
   const upcomingRows = groups
     .filter((group) => !hasEnded(group))
