@@ -66,12 +66,14 @@ export default function TicketPager({
       />
       {tickets.length > 1 && (
         <View style={styles.controls}>
-          <IconButton
-            icon="back"
-            label="Previous ticket"
-            isDisabled={index === 0}
-            onPress={() => jumpToIndex(index - 1)}
-          />
+          <View style={styles.mirrored}>
+            <IconButton
+              icon="chevronRight"
+              label="Previous ticket"
+              isDisabled={index === 0}
+              onPress={() => jumpToIndex(index - 1)}
+            />
+          </View>
           <Text variant="caption" color="muted" isCentered style={styles.hint}>
             Swipe for your other tickets
           </Text>
@@ -91,5 +93,6 @@ const styles = StyleSheet.create({
   list: { flexGrow: 0, marginHorizontal: -spacing.lg },
   page: { paddingHorizontal: spacing.lg },
   controls: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  mirrored: { transform: [{ scaleX: -1 }] },
   hint: { flex: 1 },
 });

@@ -45,6 +45,7 @@ export default function TicketsScreen(): ReactElement {
               unpaidOrders.length > 0 ? (
                 <View style={styles.unpaidOrders}>
                   <UnpaidTicketOrders orders={unpaidOrders} />
+                  <SectionHeading title="Your tickets" />
                 </View>
               ) : null
             }
@@ -111,7 +112,7 @@ function TicketRow({ row }: { row: TicketListRow }): ReactElement {
 
 const styles = StyleSheet.create({
   content: { padding: spacing.lg },
-  unpaidOrders: { paddingBottom: spacing.lg },
+  unpaidOrders: { gap: spacing.md, paddingBottom: spacing.md },
   heading: { paddingBottom: spacing.md },
   lastTicket: { marginBottom: spacing.md },
 });
