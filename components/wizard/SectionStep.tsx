@@ -62,7 +62,7 @@ export default function SectionStep({
             <SectionRow
               section={item}
               competition={competition}
-              {...{ badge: getBadge(item) }}
+              badge={getBadge(item)}
               onPress={() => selectSection(item.id)}
             />
           </CardSegment>

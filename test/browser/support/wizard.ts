@@ -1,0 +1,19 @@
+import type { Page } from "@playwright/test";
+import { TEST_CARD_NUMBERS } from "../../../dev/fake-card-tokenizer";
+
+export function clickControl(
+  page: Page,
+  name: string | RegExp,
+  role: "button" | "radio" | "checkbox" = "button",
+) {
+  return page.getByRole(role, { name, exact: true }).last().click();
+}
+
+export async function fillCard(
+  page: Page,
+  number = TEST_CARD_NUMBERS.approved,
+) {
+  await page.getByLabel("Card number").pressSequentially(number);
+  await page.getByLabel("Expiry date").pressSequentially("1249");
+  await page.getByLabel("Security code").pressSequentially("123");
+}
