@@ -30,12 +30,17 @@ export default function OrderConfirmation({
       </>
     );
   }
+  // A payment that arrives after the hold confirms only the entries that still fit.
+  const itemCount =
+    order.kind === "entries"
+      ? order.entries.filter(({ status }) => status === "paid").length
+      : order.itemCount;
   return (
     <>
       <ConfirmationCard
         icon="check"
         overline={competition.name}
-        title={`${formatOrderItems(order)} confirmed`}
+        title={`${formatOrderItems({ ...order, itemCount })} confirmed`}
         message={
           totalMinor === 0
             ? "There was nothing to pay."

@@ -21,7 +21,7 @@ import {
 } from "@/lib/orders/card-form";
 import { PAYMENT_METHOD_NAMES } from "@/lib/orders/labels";
 import {
-  describePaymentError,
+  getPaymentNotice,
   OFFLINE_PAYMENT_MESSAGE,
   usePaymentMethods,
   usePayOrder,
@@ -102,6 +102,9 @@ export default function PaymentForm({
     });
   }
 
+  const notice = payment.isPending
+    ? null
+    : getPaymentNotice(order, payment.error);
   const submitLabel = {
     card: `Pay ${formatMoney(order.outstandingMinor, order.currency)}`,
     instalment: "Continue to instalments",
@@ -157,15 +160,7 @@ export default function PaymentForm({
         )}
       </ScrollContent>
       <ActionBar>
-        {payment.error && (
-          <Notice tone="danger" message={describePaymentError(payment.error)} />
-        )}
-        {payment.isSuccess && order.redirectUrl && (
-          <Notice
-            tone="warning"
-            message="Your instalment plan isn’t confirmed yet. Finish it, or pay another way."
-          />
-        )}
+        {notice && <Notice {...notice} />}
         <AmountRow
           label={`To pay (${order.currency})`}
           amountMinor={order.outstandingMinor}

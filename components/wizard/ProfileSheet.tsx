@@ -1,21 +1,32 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import ProfileForm from "@/components/profiles/ProfileForm";
+import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import Sheet from "@/components/ui/Sheet";
+import type { Schemas } from "@/lib/api/types";
 import type { Profile } from "@/lib/profiles/queries";
 import type { Wizard } from "@/lib/wizard/wizard-state";
+
+interface ProfileSheetProps {
+  wizard: Wizard;
+  section: Schemas["Section"];
+  kind: Profile["kind"];
+  profile?: Profile;
+}
 
 /** Adds a profile and selects it, or asks for the birth date that an age limit needs. */
 export default function ProfileSheet({
   wizard,
-}: {
-  wizard: Wizard;
-}): ReactElement | null {
-  const { progress, section, showStep } = wizard;
-  if (!progress.profileForm || !section) return null;
-  const { kind, profile } = progress.profileForm;
-  const keptIds = section.maxSize === 1 ? [] : progress.selectedProfileIds;
+  section,
+  kind,
+  profile,
+}: ProfileSheetProps): ReactElement {
+  const { progress, showStep } = wizard;
+  const [isDirty, setIsDirty] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const closeSheet = (): void => showStep("performers", { profileForm: null });
 
   function selectSavedProfile({ id }: Profile): void {
+    const keptIds = section.maxSize === 1 ? [] : progress.selectedProfileIds;
     showStep("performers", {
       profileForm: null,
       selectedProfileIds: [...new Set([...keptIds, id])],
@@ -23,18 +34,33 @@ export default function ProfileSheet({
   }
 
   return (
-    <Sheet
-      title={profile ? "Add a date of birth" : `Add a ${kind}`}
-      overline={section.name}
-      isFullHeight
-      onClose={() => showStep("performers", { profileForm: null })}
-    >
-      <ProfileForm
-        kind={kind}
-        profile={profile}
-        isBirthDateRequired={section.minAge !== null || section.maxAge !== null}
-        onSaved={selectSavedProfile}
-      />
-    </Sheet>
+    <>
+      <Sheet
+        title={profile ? "Add a date of birth" : `Add a ${kind}`}
+        overline={section.name}
+        isFullHeight
+        onClose={() => (isDirty ? setIsConfirmingDiscard(true) : closeSheet())}
+      >
+        <ProfileForm
+          kind={kind}
+          profile={profile}
+          isBirthDateRequired={
+            section.minAge !== null || section.maxAge !== null
+          }
+          onDirtyChange={setIsDirty}
+          onSaved={selectSavedProfile}
+        />
+      </Sheet>
+      {isConfirmingDiscard && (
+        <ConfirmSheet
+          title="Discard these details?"
+          message="What you’ve typed hasn’t been saved."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          onConfirm={closeSheet}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </>
   );
 }

@@ -33,6 +33,7 @@ export default function WizardSheet({
   onClose,
 }: WizardSheetProps): ReactElement {
   const wizard = useWizard(competition, progressAtom);
+  const { progress, section } = wizard;
   const showToast = useShowToast();
 
   function closeWizard(): void {
@@ -57,7 +58,13 @@ export default function WizardSheet({
       >
         <StepContent wizard={wizard} onClose={onClose} />
       </Sheet>
-      <ProfileSheet wizard={wizard} />
+      {progress.profileForm && section && (
+        <ProfileSheet
+          wizard={wizard}
+          section={section}
+          {...progress.profileForm}
+        />
+      )}
     </>
   );
 }

@@ -104,10 +104,31 @@ export function usePayOrder(
   });
 }
 
-export function describePaymentError(error: Error): string {
+function describePaymentError(error: Error): string {
   if (isOutcomeUnknown(error)) {
     return "We couldn’t confirm your payment. Try again: you won’t be charged twice.";
   }
   if (error instanceof ApiError) return describeError(error);
   return "We couldn’t start that payment. Check the details and your connection, then try again.";
+}
+
+/** Reads the order too, because Android's return link remounts the form and so loses `error`. */
+export function getPaymentNotice(
+  order: Order,
+  error: Error | null,
+): { tone: "danger" | "warning"; message: string } | null {
+  if (error) return { tone: "danger", message: describePaymentError(error) };
+  if (order.redirectUrl)
+    return {
+      tone: "warning",
+      message:
+        "Your instalment plan isn’t confirmed yet. Finish it, or pay another way.",
+    };
+  if (order.lastPaymentState === "declined")
+    return {
+      tone: "warning",
+      message:
+        "Your last payment was declined. Try another card or way to pay.",
+    };
+  return null;
 }

@@ -14,6 +14,8 @@ export interface WizardProgress {
   step: WizardStep;
   /** The draft entry that the entry steps edit. A new one joins the draft once it has performers. */
   entryId: string | null;
+  /** Where the user began on this entry, so Back there returns to the summary. */
+  firstEntryStep: WizardStep;
   sectionId: string | null;
   selectedProfileIds: string[];
   /** Set while a profile is being added, or given its birth date. */
@@ -47,15 +49,16 @@ export function getNextStep(
   return nextStep === "code" && hasSeenSummary ? "summary" : nextStep;
 }
 
-/** Null when Back closes the wizard. */
+/** Null when Back closes the wizard. `hasEntry` is false until the current entry is in the draft. */
 export function getPreviousStep(
-  { step, hasSeenSummary, entryId }: WizardProgress,
+  { step, hasSeenSummary, firstEntryStep }: WizardProgress,
   steps: WizardStep[],
+  hasEntry: boolean,
 ): WizardStep | null {
   if (step === "confirmation") return null;
-  if (step === "summary" && entryId === null) return null;
-  if (step === "summary") return steps[steps.indexOf("code") - 1] ?? null;
-  if (hasSeenSummary && (step === "section" || step === "code"))
+  if (step === "summary")
+    return hasEntry ? (steps[steps.indexOf("code") - 1] ?? null) : null;
+  if (hasSeenSummary && ["section", "code", firstEntryStep].includes(step))
     return "summary";
   return steps[steps.indexOf(step) - 1] ?? null;
 }

@@ -63,6 +63,7 @@ export function useProgressAtom(
     return atom<WizardProgress>({
       step,
       entryId: step === "summary" ? null : randomUUID(),
+      firstEntryStep: "section",
       sectionId: sectionId ?? null,
       selectedProfileIds: [],
       profileForm: null,
@@ -109,7 +110,13 @@ export function useWizard(
     step: resolveStep(storedProgress.step, order, hasStoredDraft),
   };
   const steps = listSteps(getOptionalExtras(competition).length > 0);
-  const previousStep = getPreviousStep(progress, steps);
+  const entry = draft.entries.find(({ id }) => id === progress.entryId);
+  const previousStep = getPreviousStep(progress, steps, entry !== undefined);
+  // Only the performer step can show a section that the entry does not have yet.
+  const sectionId =
+    entry && progress.step !== "performers"
+      ? entry.sectionId
+      : progress.sectionId;
 
   function showStep(step: WizardStep, changes?: Partial<WizardProgress>): void {
     setProgress((current) => ({
@@ -143,8 +150,8 @@ export function useWizard(
     order,
     progress,
     steps,
-    section: competition.sections.find(({ id }) => id === progress.sectionId),
-    entry: draft.entries.find(({ id }) => id === progress.entryId),
+    section: competition.sections.find(({ id }) => id === sectionId),
+    entry,
     updateDraft,
     showStep,
     showNextStep: () => showStep(getNextStep(progress, steps)),
@@ -152,12 +159,14 @@ export function useWizard(
     startNewEntry: () =>
       showStep("section", {
         entryId: randomUUID(),
+        firstEntryStep: "section",
         sectionId: null,
         selectedProfileIds: [],
       }),
     editEntry: ({ id, sectionId, profileIds }, step) =>
       showStep(step, {
         entryId: id,
+        firstEntryStep: step,
         sectionId,
         selectedProfileIds: profileIds,
       }),

@@ -3,10 +3,6 @@ import { TEST_CARD_NUMBERS } from "@/dev/fake-card-tokenizer";
 import { enterText, launchApp, pressControl } from "./app";
 import { interceptRequests } from "./network";
 
-jest.mock("expo-crypto", () => ({
-  randomUUID: jest.requireActual("node:crypto").randomUUID,
-}));
-
 /** Launches the app on the competition's page, and taps Enter. */
 export async function openWizard(
   server,

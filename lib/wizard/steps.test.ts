@@ -1,0 +1,45 @@
+import { getNextStep, getPreviousStep, listSteps } from "./steps";
+
+const STEPS = listSteps(true);
+
+function buildProgress(step, overrides = {}) {
+  return {
+    step,
+    hasSeenSummary: false,
+    firstEntryStep: "section",
+    ...overrides,
+  };
+}
+
+test("the extras step is skipped when the host offers none", () => {
+  expect(getNextStep(buildProgress("details"), listSteps(false))).toBe("code");
+});
+
+test("a further entry is not asked for a code", () => {
+  expect(
+    getNextStep(buildProgress("extras", { hasSeenSummary: true }), STEPS),
+  ).toBe("summary");
+});
+
+test("Back on the first step closes the wizard", () => {
+  expect(getPreviousStep(buildProgress("section"), STEPS, false)).toBeNull();
+});
+
+test("Back from an entry opened on the summary returns to the summary", () => {
+  const progress = buildProgress("details", {
+    hasSeenSummary: true,
+    firstEntryStep: "details",
+  });
+
+  expect(getPreviousStep(progress, STEPS, true)).toBe("summary");
+});
+
+test("Back on the summary does not reopen an abandoned entry", () => {
+  expect(
+    getPreviousStep(
+      buildProgress("summary", { hasSeenSummary: true }),
+      STEPS,
+      false,
+    ),
+  ).toBeNull();
+});
