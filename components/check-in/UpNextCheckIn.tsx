@@ -42,5 +42,5 @@ export default function UpNextCheckIn({
 }
 
 const styles = StyleSheet.create({
-  note: { maxWidth: 120 },
+  note: { width: "100%" },
 });

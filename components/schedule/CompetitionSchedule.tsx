@@ -1,15 +1,16 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
-import Badge from "@/components/ui/Badge";
 import Button from "@/components/ui/Button";
 import EmptyState from "@/components/ui/EmptyState";
 import IconButton from "@/components/ui/IconButton";
 import QueryBoundary from "@/components/ui/QueryBoundary";
 import Screen from "@/components/ui/Screen";
 import ScrollContent from "@/components/ui/ScrollContent";
+import Text from "@/components/ui/Text";
 import type { Schemas } from "@/lib/api/types";
 import { useCompetition } from "@/lib/competitions/queries";
 import { useIsScheduleLive, useSchedule } from "@/lib/schedule/hooks";
+import { joinParts } from "@/lib/text";
 import { formatDateRange } from "@/lib/time";
 import ExportSheet from "./ExportSheet";
 import ScheduleContent from "./ScheduleContent";
@@ -33,28 +34,45 @@ export default function CompetitionSchedule({
   const competition = competitionQuery.data;
   const hasSchedule =
     competition !== undefined && Boolean(scheduleQuery.data?.items.length);
+  const isShownLive = hasSchedule && isLive;
+  const title = competition?.name ?? "Schedule";
+  const zoneLabel = competition && `Times in ${competition.timeZoneLabel}`;
 
   return (
     <Screen
-      title={competition?.name ?? "Schedule"}
-      subtitle={competition && `Times in ${competition.timeZoneLabel}`}
+      title={title}
+      subtitle={
+        competition && (
+          <>
+            {isShownLive && (
+              <Text variant="badge" color="success">
+                ● Live
+              </Text>
+            )}
+            {isShownLive && " · "}
+            {zoneLabel}
+          </>
+        )
+      }
       isTabRoot={onSwitch !== undefined}
       titleAction={
         onSwitch && {
-          label: `${competition?.name ?? "Schedule"}, switch competition`,
+          label: joinParts(
+            title,
+            isShownLive && "Live",
+            zoneLabel,
+            "Switch competition",
+          ),
           onPress: onSwitch,
         }
       }
       actions={
         hasSchedule && (
-          <>
-            {isLive && <Badge label="Live" tone="success" />}
-            <IconButton
-              icon="download"
-              label="Download the schedule"
-              onPress={() => setIsExportOpen(true)}
-            />
-          </>
+          <IconButton
+            icon="download"
+            label="Download the schedule"
+            onPress={() => setIsExportOpen(true)}
+          />
         )
       }
       query={scheduleQuery}

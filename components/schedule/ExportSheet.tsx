@@ -51,7 +51,7 @@ export default function ExportSheet({
             <ExportRow
               icon="person"
               title="My schedule"
-              subtitle="PDF of your performances and rehearsals"
+              subtitle="PDF of your own times"
               path={`/competitions/${id}/my-schedule.pdf`}
               fileName={`My schedule for ${name}.pdf`}
             />
@@ -67,7 +67,7 @@ export default function ExportSheet({
           )}
         </CardList>
         <Text variant="caption" color="muted">
-          A download keeps today’s times. Check here on the day for changes.
+          A download doesn’t update. Check here on the day for changes.
         </Text>
       </ScrollContent>
     </Sheet>

@@ -7,10 +7,10 @@ import Icon from "@/components/ui/Icon";
 import Text from "@/components/ui/Text";
 import Touchable from "@/components/ui/Touchable";
 import type { Schemas } from "@/lib/api/types";
+import { formatEntrants } from "@/lib/entries/labels";
 import { getItemFavourites } from "@/lib/schedule/followed-items";
 import { getItemName, type ScheduleItem } from "@/lib/schedule/items";
 import { describeItem, describeTime } from "@/lib/schedule/labels";
-import { getOwnName } from "@/lib/schedule/own-items";
 import { joinParts } from "@/lib/text";
 import { createThemedStyles, spacing } from "@/lib/theme";
 import ItemTime from "./ItemTime";
@@ -42,7 +42,7 @@ function ItemRow({
 }: ItemRowProps): ReactElement {
   const styles = useStyles();
   const name =
-    ownEntry && item.entryId ? getOwnName(ownEntry) : getItemName(item);
+    ownEntry && item.entryId ? formatEntrants(ownEntry) : getItemName(item);
   const title = joinParts(item.competitorNumber, name);
   const subtitle = joinParts(describeItem(item), location);
   const isOver = item.status === "finished" || item.status === "cancelled";

@@ -1,17 +1,12 @@
-import { useEffect, useRef, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import Animated, {
-  type SharedValue,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from "react-native-reanimated";
 import Badge from "@/components/ui/Badge";
 import Text from "@/components/ui/Text";
 import { getDelayMinutes, type ScheduleItem } from "@/lib/schedule/items";
 import { formatOriginalStart } from "@/lib/schedule/labels";
-import { createThemedStyles, spacing } from "@/lib/theme";
+import { spacing } from "@/lib/theme";
 import { formatClockTime } from "@/lib/time";
+import ChangeHighlight from "./ChangeHighlight";
 
 /** Both times side by side, and one above the other where the screen is narrow for its text size. */
 const COLUMN_WIDTH = 88;
@@ -30,13 +25,11 @@ export default function ItemTime({
   timeZone,
   isCurrent,
 }: ItemTimeProps): ReactElement {
-  const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const columnWidth =
     width / fontScale < MIN_SIDE_BY_SIDE_WIDTH
       ? STACKED_COLUMN_WIDTH
       : COLUMN_WIDTH;
-  const highlightOpacity = useHighlightOpacity(item);
   const isOnStage = isCurrent && item.status === "on_stage";
 
   return (
@@ -49,9 +42,7 @@ export default function ItemTime({
         },
       ]}
     >
-      <Animated.View
-        style={[styles.highlight, { opacity: highlightOpacity }]}
-      />
+      <ChangeHighlight itemId={item.id} value={item.currentStart} />
       {isOnStage ? (
         <Badge
           label={item.kind === "break" ? "Now" : "On stage"}
@@ -65,7 +56,6 @@ export default function ItemTime({
 }
 
 function Times({ item, timeZone, isCurrent }: ItemTimeProps): ReactElement {
-  const styles = useStyles();
   const textProps = { isTabular: true, maxFontSizeMultiplier: MAX_FONT_SCALE };
   if (item.status === "cancelled") {
     return (
@@ -105,42 +95,12 @@ function Times({ item, timeZone, isCurrent }: ItemTimeProps): ReactElement {
   );
 }
 
-/** Flashes once when the item's start changes, but not when a recycled row gets another item. */
-function useHighlightOpacity({
-  id,
-  currentStart,
-}: ScheduleItem): SharedValue<number> {
-  const opacity = useSharedValue(0);
-  const previous = useRef({ id, currentStart });
-
-  useEffect(() => {
-    if (previous.current.id !== id) opacity.set(0);
-    else if (previous.current.currentStart !== currentStart) {
-      opacity.set(
-        withSequence(
-          withTiming(1, { duration: 150 }),
-          withTiming(0, { duration: 2500 }),
-        ),
-      );
-    }
-    previous.current = { id, currentStart };
-  }, [id, currentStart, opacity]);
-
-  return opacity;
-}
-
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   column: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: spacing.xs,
   },
-  highlight: {
-    ...StyleSheet.absoluteFill,
-    margin: -spacing.xs,
-    borderRadius: spacing.sm,
-    backgroundColor: colors.warningTint,
-  },
   struck: { textDecorationLine: "line-through" },
-}));
+});

@@ -2,9 +2,13 @@ import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePullToRefresh } from "@/lib/pull-to-refresh";
+import type { ScheduleItem } from "@/lib/schedule/items";
 import type { ScheduleRow } from "@/lib/schedule/rows";
 import { spacing } from "@/lib/theme";
 import JumpToNowButton, { JUMP_BUTTON_CLEARANCE } from "./JumpToNowButton";
+import SectionCaption from "./SectionCaption";
+
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
 interface ScheduleListProps {
   rows: ScheduleRow[];
@@ -16,6 +20,7 @@ interface ScheduleListProps {
   onJumpToNow?(): void;
   onRefresh(): Promise<unknown>;
   renderRow(row: ScheduleRow): ReactElement;
+  getSectionCaption(item: ScheduleItem): string;
   header: ReactElement | null;
   emptyState: ReactElement;
 }
@@ -27,17 +32,19 @@ export default function ScheduleList({
   onJumpToNow,
   onRefresh,
   renderRow,
+  getSectionCaption,
   header,
   emptyState,
 }: ScheduleListProps): ReactElement {
   const pullToRefresh = usePullToRefresh(onRefresh);
-  const [visibleKeys, setVisibleKeys] = useState([initialRowKey]);
-  // The row before stays in view, so that the list does not seem to begin there.
-  const [initialIndex] = useState(
-    () => rows.findIndex((row) => row.key === initialRowKey) - 1,
-  );
-  const isNowVisible =
-    nowRowKey !== undefined && visibleKeys.includes(nowRowKey);
+  const [initialIndex] = useState(() => getInitialIndex(rows, initialRowKey));
+  const [visibleIndices, setVisibleIndices] = useState<number[] | null>(null);
+  const isNowVisible = visibleIndices
+    ? visibleIndices.some((index) => rows[index]?.key === nowRowKey)
+    : nowRowKey !== undefined;
+  const topRow = rows[visibleIndices?.[0] ?? initialIndex];
+  const isInsideSection =
+    topRow?.type === "item" && topRow.item.kind === "competitor";
 
   return (
     <View style={styles.container}>
@@ -50,8 +57,9 @@ export default function ScheduleList({
         // Anchoring to a row would drag the view along when the host moves that row.
         maintainVisibleContentPosition={{ disabled: true }}
         onViewableItemsChanged={({ viewableItems }) =>
-          setVisibleKeys(viewableItems.map(({ key }) => key))
+          setVisibleIndices(viewableItems.flatMap(({ index }) => index ?? []))
         }
+        viewabilityConfig={VIEWABILITY_CONFIG}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={header ? styles.header : undefined}
         ListEmptyComponent={emptyState}
@@ -60,10 +68,26 @@ export default function ScheduleList({
         keyboardShouldPersistTaps="handled"
         {...pullToRefresh}
       />
+      {isInsideSection && (
+        <SectionCaption label={getSectionCaption(topRow.item)} />
+      )}
       {onJumpToNow && !isNowVisible && (
         <JumpToNowButton onPress={onJumpToNow} />
       )}
     </View>
+  );
+}
+
+/** Opens a row early, so that the section's caption does not cover the row, or at a nearby heading. */
+function getInitialIndex(
+  rows: ScheduleRow[],
+  rowKey: string | undefined,
+): number {
+  const index = rows.findIndex((row) => row.key === rowKey);
+  if (rows[index]?.isFirst) return index;
+  return Math.max(
+    0,
+    rows[index - 2]?.type === "heading" ? index - 2 : index - 1,
   );
 }
 

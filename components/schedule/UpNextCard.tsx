@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import UpNextCheckIn from "@/components/check-in/UpNextCheckIn";
 import HighlightCard from "@/components/ui/HighlightCard";
 import Text from "@/components/ui/Text";
@@ -53,9 +53,7 @@ export default function UpNextCard({
           {detail}
         </Text>
       </Touchable>
-      <View>
-        <UpNextCheckIn entry={entry} />
-      </View>
+      <UpNextCheckIn entry={entry} />
     </HighlightCard>
   );
 }
@@ -65,7 +63,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.sm,
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
     paddingVertical: spacing.md,
   },
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: 190, gap: 2 },

@@ -56,8 +56,12 @@ export function getCachedTrackedIds(runtime: Runtime): string[] {
 export async function refreshSchedules(runtime: Runtime): Promise<void> {
   const { api, queryClient, store } = runtime;
   if (!store.get(sessionAtom)) return;
-  // The default mode would wait for the network, and a background task cannot.
-  const options = { staleTime: 0, networkMode: "always" } as const;
+  // By default a fetch waits for the network and a retry for the foreground; a background task cannot.
+  const options = {
+    staleTime: 0,
+    networkMode: "always",
+    retry: false,
+  } as const;
   await Promise.all([
     queryClient.prefetchQuery({ ...createEntriesQuery(api), ...options }),
     queryClient.prefetchQuery({ ...createFavouritesQuery(api), ...options }),

@@ -23,7 +23,7 @@ async function watchSchedule() {
     buildBreakItem("Lunch", festival.getStart("12:00")),
   ]);
   const adapters = await launchApp(server, { url: festival.url });
-  await screen.findByText("Live");
+  await screen.findByText("● Live");
   const { socket } = getRuntime(adapters).liveConnection;
   const moveItem = (item, time) =>
     festival.editItem(item, { currentStart: festival.getStart(time) });
@@ -55,7 +55,7 @@ async function expectLiveTimes(teaTime: string, lunchTime: string) {
     expect(
       screen.getByLabelText(new RegExp(`^Lunch, .*${lunchTime}$`)),
     ).toBeOnTheScreen();
-    expect(screen.getByText("Live")).toBeOnTheScreen();
+    expect(screen.getByText("● Live")).toBeOnTheScreen();
   });
 }
 
@@ -150,7 +150,7 @@ test("a server restart shows the copy's age, then the change made meanwhile", as
 
   await server.killProcess();
   await screen.findByText(/^Reconnecting · Updated .*\d\d:\d\d$/);
-  expect(screen.queryByText("Live")).toBeNull();
+  expect(screen.queryByText("● Live")).toBeNull();
   await server.restartProcess();
   await moveItem(tea, "10:10");
 
@@ -173,7 +173,7 @@ describe("with 3,000 items in one day", () => {
     // Each row renders exactly one CardSegment.
     const renderSegment = jest.spyOn(CardSegment, "default");
     await launchApp(server, { url: festival.url });
-    await screen.findByText("Live");
+    await screen.findByText("● Live");
     await screen.findByText("2 · Mia T.");
     return { ...festival, items, renderSegment };
   }

@@ -46,7 +46,7 @@ async function arrangeSchedule() {
 test("a changed time shows beside the struck-through original without a reload", async () => {
   const { user, item, editItem, getStart } = await arrangeSchedule();
   await launchApp(server, { user, url: "/schedule" });
-  await screen.findByText("Live");
+  await screen.findByText("● Live");
 
   await editItem(item, { currentStart: getStart("10:25") });
 
@@ -75,7 +75,7 @@ test("a device in London shows Auckland's times on Auckland's days", async () =>
     await screen.findByLabelText("Welcome, Break, 09:00"),
   ).toBeOnTheScreen();
   expect(screen.getByRole("radio", { name: getDayLabel(2) })).toBeChecked();
-  expect(screen.getByText(/^Times in Auckland \(NZ/)).toBeOnTheScreen();
+  expect(screen.getByText(/Times in Auckland \(NZ/)).toBeOnTheScreen();
 });
 
 test("the schedule appears when the host publishes it", async () => {
@@ -109,7 +109,7 @@ test("a delay of one stage leaves the other in place and flags the new overlap",
     buildPerformance(tapEntry, getStart("10:21"), { stageName: "Studio" }),
   ]);
   await launchApp(server, { user, url: "/schedule" });
-  await screen.findByText("Live");
+  await screen.findByText("● Live");
 
   await shiftStage(item, 20);
 
@@ -222,7 +222,7 @@ describe("after one online launch that never opened the schedule", () => {
     expect(
       screen.getByText(/^You’re offline · Updated .*\d\d:\d\d$/),
     ).toBeOnTheScreen();
-    expect(screen.queryByText("Live")).toBeNull();
+    expect(screen.queryByText("● Live")).toBeNull();
   });
 
   test.each([
@@ -245,7 +245,7 @@ describe("after one online launch that never opened the schedule", () => {
       expect(screen.getByText("43 · Mia Tane")).toBeOnTheScreen();
       await screen.findByText(/^Reconnecting · Updated/);
       expect(screen.getByText("43 · Mia Tane")).toBeOnTheScreen();
-      expect(screen.queryByText("Live")).toBeNull();
+      expect(screen.queryByText("● Live")).toBeNull();
     },
   );
 });

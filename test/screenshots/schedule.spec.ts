@@ -114,7 +114,7 @@ test("event day", async ({ page, server, openApp }) => {
   const { user, entry, editItem, ownDuoItem } =
     await createRunningFestival(server);
   await openApp("/schedule", user);
-  await expect(page.getByText("Live", { exact: true })).toBeVisible();
+  await expect(page.getByText("● Live", { exact: true })).toBeVisible();
   await captureState(page, "schedule/live");
 
   await pressButton(page, "Check in");
@@ -204,7 +204,7 @@ test("loading and error", async ({ page, server, openApp }) => {
   const { url } = await createFestival(server);
   await page.route(`${server.url}/competitions/*/schedule`, () => undefined);
   await openApp(url);
-  await expect(page.getByText(/^Times in/)).toBeVisible();
+  await expect(page.getByText(/Times in/)).toBeVisible();
   await captureState(page, "schedule/loading");
 
   await page.route(`${server.url}/competitions/*/schedule`, (route) =>
