@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import Button from "@/components/ui/Button";
 import Divider from "@/components/ui/Divider";
 import IconTile from "@/components/ui/IconTile";
@@ -7,6 +8,7 @@ import { useIsOnline } from "@/lib/api/connectivity";
 import type { Schemas } from "@/lib/api/types";
 import { useCheckIn } from "@/lib/check-in/queries";
 import { useCheckInStatus } from "@/lib/check-in/status";
+import { spacing } from "@/lib/theme";
 
 /** A row for Entry Detail, with the divider that precedes it. */
 export default function CheckInRow({
@@ -41,7 +43,7 @@ export default function CheckInRow({
           title="Check-in is open"
           subtitle={
             isOnline
-              ? "Let the host know you’ve arrived"
+              ? "Tap when you arrive"
               : "Go online to check in, or see the host’s desk"
           }
           leading={<IconTile icon="location" />}
@@ -52,6 +54,7 @@ export default function CheckInRow({
               isDisabled={!isOnline}
               isLoading={checkIn.isPending}
               onPress={checkIn.mutate}
+              style={styles.button}
             />
           }
         />
@@ -59,3 +62,5 @@ export default function CheckInRow({
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { marginRight: spacing.sm } });

@@ -125,7 +125,7 @@ export default memo(ItemRow);
 const useStyles = createThemedStyles((colors) => ({
   row: { paddingRight: spacing.xs },
   content: {
-    minHeight: 58,
+    alignSelf: "stretch",
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,

@@ -3,6 +3,8 @@ import { View, type StyleProp, type ViewStyle } from "react-native";
 import CardSegment from "@/components/ui/CardSegment";
 import { createThemedStyles, spacing } from "@/lib/theme";
 
+export const MIN_ROW_HEIGHT = 60;
+
 export interface RowPosition {
   isFirst: boolean;
   isLast: boolean;
@@ -37,7 +39,11 @@ export default function RowFrame({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: "row", alignItems: "center" },
+  row: {
+    minHeight: MIN_ROW_HEIGHT,
+    flexDirection: "row",
+    alignItems: "center",
+  },
   last: { marginBottom: spacing.md },
   targetMarker: {
     position: "absolute",

@@ -4,7 +4,7 @@ import { useNow } from "@/lib/clock";
 import { describeConflict } from "@/lib/schedule/conflicts";
 import { isItemFollowed } from "@/lib/schedule/followed-items";
 import { useScheduleHearts } from "@/lib/schedule/hearts";
-import { getSectionLabel, type ScheduleItem } from "@/lib/schedule/items";
+import type { ScheduleItem } from "@/lib/schedule/items";
 import { useScheduleOverview } from "@/lib/schedule/overview";
 import type { ScheduleRow } from "@/lib/schedule/rows";
 import { useScheduleView } from "@/lib/schedule/view";
@@ -140,9 +140,7 @@ export default function ScheduleContent({
         }
         onRefresh={onRefresh}
         renderRow={renderRow}
-        getSectionCaption={(item) =>
-          joinParts(getSectionLabel(item), describeLocation(item))
-        }
+        describeLocation={describeLocation}
         header={isPinned ? null : summary}
         emptyState={
           <NoRowsState filters={filters} onChange={view.changeFilters} />

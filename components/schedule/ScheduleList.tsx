@@ -8,7 +8,10 @@ import { spacing } from "@/lib/theme";
 import JumpToNowButton, { JUMP_BUTTON_CLEARANCE } from "./JumpToNowButton";
 import SectionCaption from "./SectionCaption";
 
-const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
+const VIEWABILITY_CONFIG = {
+  minimumViewTime: 0,
+  itemVisiblePercentThreshold: 50,
+};
 
 interface ScheduleListProps {
   rows: ScheduleRow[];
@@ -20,7 +23,7 @@ interface ScheduleListProps {
   onJumpToNow?(): void;
   onRefresh(): Promise<unknown>;
   renderRow(row: ScheduleRow): ReactElement;
-  getSectionCaption(item: ScheduleItem): string;
+  describeLocation(item: ScheduleItem): string;
   header: ReactElement | null;
   emptyState: ReactElement;
 }
@@ -32,19 +35,23 @@ export default function ScheduleList({
   onJumpToNow,
   onRefresh,
   renderRow,
-  getSectionCaption,
+  describeLocation,
   header,
   emptyState,
 }: ScheduleListProps): ReactElement {
   const pullToRefresh = usePullToRefresh(onRefresh);
   const [initialIndex] = useState(() => getInitialIndex(rows, initialRowKey));
   const [visibleIndices, setVisibleIndices] = useState<number[] | null>(null);
-  const isNowVisible = visibleIndices
-    ? visibleIndices.some((index) => rows[index]?.key === nowRowKey)
-    : nowRowKey !== undefined;
   const topRow = rows[visibleIndices?.[0] ?? initialIndex];
-  const isInsideSection =
-    topRow?.type === "item" && topRow.item.kind === "competitor";
+  const hasCaption =
+    topRow?.type === "item" &&
+    topRow.item.kind === "competitor" &&
+    !topRow.isLast;
+  const uncoveredIndices = visibleIndices?.slice(hasCaption ? 1 : 0);
+  // Until the list reports its visible rows, it is taken to show the row that it opened on.
+  const isNowVisible =
+    nowRowKey !== undefined &&
+    (uncoveredIndices?.some((index) => rows[index]?.key === nowRowKey) ?? true);
 
   return (
     <View style={styles.container}>
@@ -68,8 +75,11 @@ export default function ScheduleList({
         keyboardShouldPersistTaps="handled"
         {...pullToRefresh}
       />
-      {isInsideSection && (
-        <SectionCaption label={getSectionCaption(topRow.item)} />
+      {hasCaption && (
+        <SectionCaption
+          item={topRow.item}
+          location={describeLocation(topRow.item)}
+        />
       )}
       {onJumpToNow && !isNowVisible && (
         <JumpToNowButton onPress={onJumpToNow} />
@@ -78,17 +88,13 @@ export default function ScheduleList({
   );
 }
 
-/** Opens a row early, so that the section's caption does not cover the row, or at a nearby heading. */
+/** Opens one row early inside a card, since the caption covers the top row. */
 function getInitialIndex(
   rows: ScheduleRow[],
   rowKey: string | undefined,
 ): number {
   const index = rows.findIndex((row) => row.key === rowKey);
-  if (rows[index]?.isFirst) return index;
-  return Math.max(
-    0,
-    rows[index - 2]?.type === "heading" ? index - 2 : index - 1,
-  );
+  return Math.max(0, rows[index]?.isFirst ? index : index - 1);
 }
 
 const styles = StyleSheet.create({

@@ -1,25 +1,37 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import Text from "@/components/ui/Text";
+import type { ScheduleItem } from "@/lib/schedule/items";
+import { joinParts } from "@/lib/text";
 import { createThemedStyles, radii, spacing } from "@/lib/theme";
+import { MIN_ROW_HEIGHT } from "./RowFrame";
 
-/** Stands in for a section's heading once that has scrolled away. */
+interface SectionCaptionProps {
+  item: ScheduleItem;
+  location: string;
+}
+
+/** Covers the top row in place of its section's heading, once that has scrolled away. */
 export default function SectionCaption({
-  label,
-}: {
-  label: string;
-}): ReactElement {
+  item,
+  location,
+}: SectionCaptionProps): ReactElement {
   const styles = useStyles();
+  const overline = joinParts(
+    item.sectionNumber && `Section ${item.sectionNumber}`,
+    location,
+  );
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
   return (
     <View aria-hidden style={styles.backdrop}>
       <View style={styles.caption}>
-        <Text
-          variant="label"
-          color="accent"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-        >
-          {label}
+        {overline ? (
+          <Text {...textProps} variant="overline" color="accent">
+            {overline}
+          </Text>
+        ) : null}
+        <Text {...textProps} variant="subheading">
+          {item.sectionName}
         </Text>
       </View>
     </View>
@@ -32,14 +44,15 @@ const useStyles = createThemedStyles((colors) => ({
     top: 0,
     left: spacing.lg,
     right: spacing.lg,
-    pointerEvents: "none",
     backgroundColor: colors.background,
   },
   caption: {
+    minHeight: MIN_ROW_HEIGHT + 1,
+    justifyContent: "center",
     paddingHorizontal: spacing.md,
-    paddingVertical: 6,
     borderWidth: 1,
     borderColor: colors.border,
+    borderBottomColor: colors.divider,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: colors.header,

@@ -88,7 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { paddingRight: spacing.xs, backgroundColor: colors.header },
   content: {
     flex: 1,
-    minHeight: 60,
+
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,

@@ -157,7 +157,7 @@ test("guest", async ({ page, server, openApp }) => {
     .getByRole("button", { name: /Harbour Dance Festival/ })
     .last()
     .click();
-  await pressButton(page, /switch competition/);
+  await pressButton(page, /Switch competition/);
   await captureState(page, "schedule/switcher");
   await pressButton(page, "Close");
 
