@@ -1,12 +1,21 @@
 import type { Page } from "@playwright/test";
 import { expect, test } from "../browser/support/fixtures";
 import { captureState } from "../browser/support/screenshots";
-import { createUser } from "../support/factories";
+import { createClient } from "../support/factories";
 import { arrangeJudgedEntry } from "../support/results";
 
 test.use({ hasDemoData: true });
 
 const RESULT_REQUEST_PATTERN = /\/results\/[\w-]+$/;
+
+async function signInDemoFamily(server: { url: string }) {
+  const { token, user } = await createClient(server).post("/auth/sessions", {
+    method: "password",
+    email: "hana@example.com",
+    password: "opening-night",
+  });
+  return { ...user, token, client: createClient(server, token) };
+}
 
 async function captureText(page: Page, text: string | RegExp, state: string) {
   const element = page.getByText(text).filter({ visible: true }).first();
@@ -16,7 +25,7 @@ async function captureText(page: Page, text: string | RegExp, state: string) {
 }
 
 test("the demo family's results", async ({ page, server, openApp }) => {
-  const user = await createUser(server, "hana@example.com");
+  const user = await signInDemoFamily(server);
   const { items } = await user.client.get("/results");
   const findResult = (title: string) =>
     items.find((item) => item.title === title);
@@ -39,8 +48,19 @@ test("the demo family's results", async ({ page, server, openApp }) => {
     `/competitions/${findResult("Two Tides").competitionId}/results`,
   );
   await captureText(page, "Section 1", "placings-guest");
+});
+
+test("results in My Comps and Entry Detail", async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const user = await signInDemoFamily(server);
+  const { items } = await user.client.get("/results");
   await openApp("/my-comps", user);
   await captureText(page, "Show more results", "season");
+  await openApp(`/entries/${items[0].entryId}`, user);
+  await captureText(page, /1st place/, "entry-row");
 });
 
 test.describe("with motion", () => {
