@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { Line, Svg } from "react-native-svg";
-import Poster from "@/components/competition/Poster";
 import Badge from "@/components/ui/Badge";
 import Card from "@/components/ui/Card";
 import Text from "@/components/ui/Text";
@@ -10,10 +9,9 @@ import { createThemedStyles, radii, spacing, useColors } from "@/lib/theme";
 import type { Ticket } from "@/lib/tickets/queries";
 import { formatDateTime } from "@/lib/time";
 import CompetitionHeading from "./CompetitionHeading";
+import PosterStrip from "./PosterStrip";
 
 const MAX_QR_SIZE = 264;
-/** Below this height the poster would push the QR code off the screen. */
-const MIN_HEIGHT_FOR_POSTER = 740;
 
 export default function TicketCard({
   ticket,
@@ -22,14 +20,12 @@ export default function TicketCard({
 }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const { competition, qrPayload, usedAt } = ticket;
   const qrSize = Math.min(MAX_QR_SIZE, width * 0.7);
   return (
     <Card>
-      {height >= MIN_HEIGHT_FOR_POSTER && (
-        <Poster competition={competition} style={styles.poster} />
-      )}
+      <PosterStrip competition={competition} />
       <CompetitionHeading competition={competition} overline={ticket.type} />
       <Svg height={2} width="100%">
         <Line
@@ -84,7 +80,6 @@ export default function TicketCard({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  poster: { height: 92 },
   stub: {
     alignItems: "center",
     gap: spacing.xs,

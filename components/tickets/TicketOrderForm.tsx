@@ -1,7 +1,5 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
-import Poster from "@/components/competition/Poster";
 import AmountRow from "@/components/orders/AmountRow";
 import PaymentSheet from "@/components/orders/PaymentSheet";
 import ActionBar from "@/components/ui/ActionBar";
@@ -27,6 +25,7 @@ import {
   type TicketQuantities,
 } from "@/lib/tickets/selection";
 import CompetitionHeading from "./CompetitionHeading";
+import PosterStrip from "./PosterStrip";
 import TicketChoiceRow from "./TicketChoiceRow";
 import UnpaidTicketOrders from "./UnpaidTicketOrders";
 
@@ -99,7 +98,7 @@ export default function TicketOrderForm({
     <>
       <ScrollContent onRefresh={onRefresh}>
         <Card>
-          <Poster competition={competition} style={styles.poster} />
+          <PosterStrip competition={competition} />
           <CompetitionHeading
             competition={competition}
             overline="Spectator tickets"
@@ -162,5 +161,3 @@ export default function TicketOrderForm({
     </>
   );
 }
-
-const styles = StyleSheet.create({ poster: { height: 120 } });

@@ -86,6 +86,12 @@ test("list and Ticket View", async ({ page, server, openApp }) => {
     page.getByRole("heading", { name: "Ticket 2 of 2" }),
   ).toBeVisible();
   await captureState(page, "tickets/view-used-offline");
+
+  await page.getByRole("img", { name: "Ticket QR code" }).hover();
+  await page.mouse.wheel(-400, 0);
+  await expect(
+    page.getByRole("heading", { name: "Ticket 1 of 2" }),
+  ).toBeVisible();
 });
 
 test("no tickets", async ({ page, server, openApp }) => {
@@ -101,4 +107,15 @@ test("no tickets", async ({ page, server, openApp }) => {
   await openApp("/tickets");
   await expect(page.getByText("Sign in to see this")).toBeVisible();
   await captureState(page, "tickets/guest");
+});
+
+test("the development instalment page", async ({ page, server }) => {
+  const user = await createUser(server);
+  const order = await holdTickets(user, await createTicketSale(server), 2);
+  const { redirectUrl } = await user.client.post(
+    `/orders/${order.id}/payments`,
+    { method: "instalment" },
+  );
+  await page.goto(redirectUrl);
+  await captureState(page, "tickets/instalment-page");
 });
