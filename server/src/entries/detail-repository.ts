@@ -6,7 +6,7 @@ export type EntryDetail = Omit<
   Entry,
   "competition" | "isEditable" | "isWithdrawable" | "canAddExtras"
 >;
-export type HostEntryDetail = EntryDetail &
+type HostEntryDetail = EntryDetail &
   Pick<HostEntry, "performers" | "contactName" | "contactEmail">;
 
 export interface HostEntryFilter {

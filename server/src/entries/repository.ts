@@ -34,17 +34,6 @@ function toRecord(row: Row<EntryRecord>): EntryRecord {
   };
 }
 
-export function findEntryRecord(
-  database: Database,
-  id: string,
-): EntryRecord | undefined {
-  const row = database.get<Row<EntryRecord>>(
-    `${SELECT_RECORDS} WHERE id = :id`,
-    { id },
-  );
-  return row && toRecord(row);
-}
-
 export function listActiveEntryRecords(
   database: Database,
   userId: string,

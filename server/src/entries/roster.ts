@@ -3,7 +3,7 @@ import { ApiError, requireFound } from "../http/errors.ts";
 import type { Profile } from "../profiles/schemas.ts";
 import type { RosterProblem } from "./schemas.ts";
 
-export interface RosterRules {
+interface RosterRules {
   section: Pick<
     Section,
     "id" | "name" | "minSize" | "maxSize" | "minAge" | "maxAge" | "groupAgeRule"

@@ -39,7 +39,7 @@ export function toCompetitionReference(
   return { ...competition, posterUrl: getPosterUrl(context, competition) };
 }
 
-export function getCompetitionReference(
+function getCompetitionReference(
   context: Context,
   competitionId: string,
 ): CompetitionReference {

@@ -2,7 +2,7 @@ import type { Database } from "../database/database.ts";
 import type { Row } from "../database/row.ts";
 import type { ExtraSelection, InviteState } from "./schemas.ts";
 
-export interface WaitlistRequest {
+interface WaitlistRequest {
   extras: ExtraSelection[];
   codes: string[];
 }

@@ -15,7 +15,7 @@ export interface PayableOrder {
 export type GatewayMethod =
   { type: "card"; cardToken: string } | { type: "instalment" };
 
-export type PaymentResult =
+type PaymentResult =
   { status: "paid" | "failed" } | { status: "pending"; redirectUrl: string };
 
 /** `paid` and `failed` are final. When the outcome is unknown, reject instead. */

@@ -1,7 +1,7 @@
 import type { Database } from "../database/database.ts";
 import type { Ticket } from "./schemas.ts";
 
-export type TicketRecord = Omit<Ticket, "competition"> & { userId: string };
+type TicketRecord = Omit<Ticket, "competition"> & { userId: string };
 
 const SELECT_ISSUED_TICKETS = `
   SELECT t.id, t.orderId, t.userId, t.competitionId, t.ticketTypeId, y.name AS type, t.qrPayload,

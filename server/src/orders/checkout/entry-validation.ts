@@ -17,7 +17,7 @@ import type { OrderLine } from "../schemas.ts";
 import type { Checkout } from "./checkout.ts";
 import { createEntryLine, createExtraLines, joinNames } from "./entry-lines.ts";
 
-export interface RequestedEntry {
+interface RequestedEntry {
   record: EntryRecord;
   section: Section;
   performers: Profile[];

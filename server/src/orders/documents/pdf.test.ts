@@ -6,6 +6,7 @@ import {
   createInvoicedOrder,
   createPaidOrder,
   payOrder,
+  withdrawEntry,
   type Entrant,
 } from "../../../test/support/orders.ts";
 import { extractPdfText } from "../../../test/support/pdf.ts";
@@ -59,6 +60,17 @@ test("an invoice keeps the host's details as they were when it was issued", asyn
 
   expect(await readPdf(entrant, order, "invoice.pdf")).toContain(
     "14 Quay Street",
+  );
+});
+
+test("an invoice states the credit for a withdrawn entry", async () => {
+  const { entrant, addSections } = await arrangeCompetition();
+  const order = await createInvoicedOrder(entrant, await addSections(3));
+
+  await withdrawEntry(entrant, order.entries[0]);
+
+  expect(await readPdf(entrant, order, "invoice.pdf")).toContain(
+    "First invoiced at $75.00. $25.00 was credited",
   );
 });
 
