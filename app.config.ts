@@ -1,19 +1,17 @@
 import type { ExpoConfig } from "expo/config";
 
 // docs/building.md describes each variable.
-const {
-  APP_VARIANT,
-  APPLE_TEAM_ID,
-  BUILD_NUMBER,
-  SERVER_URL,
-  IOS_BUNDLE_ID,
-  ANDROID_PACKAGE,
-  GOOGLE_WEB_CLIENT_ID,
-  GOOGLE_IOS_CLIENT_ID,
-  GOOGLE_MAPS_API_KEY,
-  FACEBOOK_APP_ID,
-  FACEBOOK_CLIENT_TOKEN,
-} = process.env;
+const APP_VARIANT = process.env.APP_VARIANT;
+const APPLE_TEAM_ID = process.env.APPLE_TEAM_ID;
+const BUILD_NUMBER = process.env.BUILD_NUMBER;
+const SERVER_URL = process.env.SERVER_URL;
+const IOS_BUNDLE_ID = process.env.IOS_BUNDLE_ID;
+const ANDROID_PACKAGE = process.env.ANDROID_PACKAGE;
+const GOOGLE_WEB_CLIENT_ID = process.env.GOOGLE_WEB_CLIENT_ID;
+const GOOGLE_IOS_CLIENT_ID = process.env.GOOGLE_IOS_CLIENT_ID;
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
+const FACEBOOK_APP_ID = process.env.FACEBOOK_APP_ID;
+const FACEBOOK_CLIENT_TOKEN = process.env.FACEBOOK_CLIENT_TOKEN;
 
 type Plugins = NonNullable<ExpoConfig["plugins"]>;
 
