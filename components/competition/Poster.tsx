@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { useIsOnline } from "@/lib/api/connectivity";
 import type { CompetitionSummary } from "@/lib/competitions/queries";
 import { createThemedStyles } from "@/lib/theme";
 import TypeArtwork from "./TypeArtwork";
@@ -19,11 +20,12 @@ export default function Poster({
   style,
 }: PosterProps): ReactElement {
   const styles = useStyles();
-  // A URL and not a flag, because a recycled list row keeps its state.
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
+  // A failure holds for one URL and network state: list rows are recycled, and the network returns.
+  const attemptKey = `${useIsOnline()} ${posterUrl}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState<string | null>(null);
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      {posterUrl === null || posterUrl === failedUrl ? (
+      {posterUrl === null || attemptKey === failedAttemptKey ? (
         <TypeArtwork type={type} />
       ) : (
         <Image
@@ -33,7 +35,7 @@ export default function Poster({
           contentFit="cover"
           cachePolicy="memory-disk"
           transition={FADE_DURATION_MS}
-          onError={() => setFailedUrl(posterUrl)}
+          onError={() => setFailedAttemptKey(attemptKey)}
           style={StyleSheet.absoluteFill}
         />
       )}

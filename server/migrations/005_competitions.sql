@@ -33,7 +33,7 @@ CREATE TABLE competitions (
   resultsReleasedAt TEXT,
   publishedAt TEXT
 ) STRICT;
-CREATE INDEX competitions_by_host ON competitions (hostId);
+CREATE INDEX competitions_by_host ON competitions (hostId, id);
 CREATE INDEX competitions_by_end ON competitions (endsAt, id) WHERE publishedAt IS NOT NULL;
 CREATE INDEX competitions_by_opening ON competitions (entriesOpenAt)
   WHERE publishedAt IS NOT NULL;

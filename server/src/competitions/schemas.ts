@@ -32,7 +32,7 @@ export const sectionKindSchema = z
   .enum(["solo", "duo", "trio", "group"])
   .meta({ id: "SectionKind" });
 
-export const groupAgeRuleSchema = z
+const groupAgeRuleSchema = z
   .enum(["oldest", "average"])
   .meta({ id: "GroupAgeRule" });
 
@@ -222,7 +222,7 @@ const detailFields = {
   waiverText: z.string().nullable(),
 };
 
-export const competitionSummarySchema = z
+const competitionSummarySchema = z
   .object({ ...summaryFields, ...publicFields })
   .meta({ id: "CompetitionSummary" });
 export type CompetitionSummary = z.infer<typeof competitionSummarySchema>;

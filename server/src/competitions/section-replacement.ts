@@ -23,7 +23,7 @@ import {
 import { getHostCompetition, getSections } from "./service.ts";
 
 /** An omitted field keeps its stored value, or takes its default in a new section. */
-export type SectionReplacement = Partial<SectionInput>;
+type SectionReplacement = Partial<SectionInput>;
 
 interface SectionDifference {
   added: Section[];

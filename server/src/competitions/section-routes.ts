@@ -64,7 +64,7 @@ export const routes: Route[] = [
   }),
   defineRoute({
     operationId: "deleteSection",
-    summary: "Delete a section that has no entries and is not in the schedule",
+    summary: "Delete a section that has no entries",
     method: "delete",
     path: "/host/sections/:id",
     security: "hostKey",

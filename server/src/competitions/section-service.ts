@@ -22,11 +22,7 @@ export const MAX_SECTIONS_PER_COMPETITION = 2000;
 
 export const SIZE_BY_KIND = { solo: 1, duo: 2, trio: 3 };
 
-export function getHostSection(
-  context: Context,
-  hostId: string,
-  id: string,
-): Section {
+function getHostSection(context: Context, hostId: string, id: string): Section {
   const section = findSection(context.database, id);
   const competition =
     section && findCompetition(context.database, section.competitionId);

@@ -21,7 +21,7 @@ interface Difference<Stored> {
 }
 
 /** Maps a sheet onto the schema and the service of the JSON API, which hold every rule. */
-export interface Importer<Item, Stored> {
+interface Importer<Item, Stored> {
   itemSchema: z.ZodType<Item>;
   /** Returns the row as input for `itemSchema`, or null to skip it. */
   readRow(row: RowReader): object | null;

@@ -4,7 +4,6 @@ export const CONTENT_TYPE_BY_FORMAT = {
   csv: "text/csv",
   xlsx: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
 };
-export type SheetFormat = keyof typeof CONTENT_TYPE_BY_FORMAT;
 
 export const exportQuerySchema = z.object({
   format: z.enum(["csv", "xlsx"]).default("csv"),

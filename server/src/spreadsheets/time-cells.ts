@@ -15,7 +15,7 @@ const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]* /;
 const TIME_PATTERN =
   /^(\d{1,2})(?:([:.])([0-5]\d)(?::([0-5]\d))?)?\s*(?:([ap])\.?\s?m\.?)?$/i;
 
-export interface TimeOfDay {
+interface TimeOfDay {
   hour: number;
   secondsPastHour: number;
 }
