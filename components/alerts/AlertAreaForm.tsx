@@ -81,7 +81,11 @@ export default function AlertAreaForm({
               />
             }
             title="New competition alerts"
-            subtitle="Hear as soon as one is listed in your area"
+            subtitle={
+              area.enabled
+                ? "Hear when one is listed in your area"
+                : "You won’t hear about new listings"
+            }
             value={area.enabled}
             onChange={(enabled) => changeArea({ enabled })}
           />

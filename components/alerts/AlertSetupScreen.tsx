@@ -1,14 +1,13 @@
 import type { ReactElement } from "react";
 import QueryBoundary from "@/components/ui/QueryBoundary";
 import Screen from "@/components/ui/Screen";
-import { useAlertArea, useAlertStatus } from "@/lib/alerts/queries";
+import { useAlertArea } from "@/lib/alerts/queries";
 import AlertAreaForm from "./AlertAreaForm";
 
 export default function AlertSetupScreen(): ReactElement {
   const query = useAlertArea();
-  const { label } = useAlertStatus();
   return (
-    <Screen title="Alert Setup" subtitle={label} query={query}>
+    <Screen title="Alert Setup" query={query}>
       <QueryBoundary query={query}>
         {(area) => <AlertAreaForm savedArea={area} />}
       </QueryBoundary>

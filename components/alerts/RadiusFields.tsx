@@ -43,6 +43,10 @@ export default function RadiusFields({
   const nearbyCount = competitions.filter(
     (venue) => center && calculateDistanceKm(center, venue) <= (radiusKm ?? 0),
   ).length;
+  const nearbyLabel =
+    nearbyCount > 0
+      ? formatCount(nearbyCount, "competition")
+      : "No competitions";
 
   return (
     <>
@@ -69,7 +73,7 @@ export default function RadiusFields({
           title={center ? "Location set" : "Measured from where you are now"}
           subtitle={
             center
-              ? `${formatCount(nearbyCount, "competition")} within this distance right now`
+              ? `${nearbyLabel} within this distance so far`
               : "We save it once, to the nearest kilometre, and never follow you."
           }
         />

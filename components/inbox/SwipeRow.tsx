@@ -50,6 +50,7 @@ export default function SwipeRow({
   const styles = useStyles();
   const windowWidth = useWindowDimensions().width;
   const offset = useSharedValue(0);
+  const isSwipe = useSharedValue(false);
   const rowStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
   }));
@@ -75,6 +76,8 @@ export default function SwipeRow({
     .withTestId(testID)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onBegin(() => isSwipe.set(false))
+    .onStart(() => isSwipe.set(true))
     .onUpdate(({ translationX }) => {
       const wasArmed = Math.abs(offset.get()) > TRIGGER_DISTANCE;
       const isArmed = Math.abs(translationX) > TRIGGER_DISTANCE;
@@ -97,7 +100,8 @@ export default function SwipeRow({
 
   function handlePress(): void {
     // The release that ends a swipe can also arrive as a press.
-    if (offset.get() === 0) onPress();
+    if (!isSwipe.get()) onPress();
+    isSwipe.set(false);
   }
 
   return (

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { MESSAGE_TYPE_APPEARANCE } from "@/components/inbox/message-types";
-import Chip from "@/components/ui/Chip";
 import IconTile from "@/components/ui/IconTile";
 import ListRow from "@/components/ui/ListRow";
 import type { Schemas } from "@/lib/api/types";
@@ -10,6 +9,7 @@ import {
   type Channel,
 } from "@/lib/notifications/preferences";
 import { spacing } from "@/lib/theme";
+import ChannelToggle from "./ChannelToggle";
 
 const TYPE_DESCRIPTIONS: Record<
   Schemas["NotificationType"],
@@ -21,7 +21,7 @@ const TYPE_DESCRIPTIONS: Record<
   },
   entries_open: {
     title: "Entries opening",
-    subtitle: "A day and 15 minutes ahead, for favourites",
+    subtitle: "For favourites: the day before, then 15 minutes before",
   },
   schedule_out: {
     title: "Schedules",
@@ -64,13 +64,12 @@ export default function PreferenceRow({
       />
       <View style={styles.channels}>
         {CHANNELS.map(({ channel, label }) => (
-          <Chip
+          <ChannelToggle
             key={channel}
             label={label}
             accessibilityLabel={`${title}: ${label}`}
-            icon={channels[channel] ? "check" : "add"}
-            isSelected={channels[channel]}
-            onPress={() => setChannel(channel, !channels[channel])}
+            isEnabled={channels[channel]}
+            onChange={(isEnabled) => setChannel(channel, isEnabled)}
           />
         ))}
       </View>
@@ -82,9 +81,8 @@ const styles = StyleSheet.create({
   channels: {
     flexDirection: "row",
     flexWrap: "wrap",
-    columnGap: spacing.sm,
-    marginTop: -spacing.sm,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.lg,
   },
 });

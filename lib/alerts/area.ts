@@ -12,7 +12,7 @@ export type AlertArea = Schemas["AlertArea"];
 type Country = Schemas["Country"];
 
 /** In the user's unit. */
-const RADIUS_CHOICES = [10, 25, 50, 100, 250];
+const RADIUS_CHOICES = [25, 50, 100, 250];
 const DEFAULT_RADIUS = 50;
 const COUNTRY_BY_TIME_ZONE_PREFIX: [string, Country][] = [
   ["Australia/", "AU"],

@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { startSmtpInbox } from "../../dev/smtp-inbox.ts";
 import {
   createPublishedCompetition,
   createTestHost,
@@ -8,6 +9,7 @@ import {
   readInbox,
   readInboxTitles,
 } from "../../test/support/notifications.ts";
+import { createSmtpMailer } from "../mail/mailer.ts";
 import { enqueueMail } from "../mail/outbox.ts";
 import { deleteNotificationData, recordMailInInbox } from "./service.ts";
 
@@ -143,6 +145,26 @@ describe("an email that the SMTP server refuses", () => {
       unreadCount: 1,
     });
   });
+});
+
+test("an email waits as not sent while the SMTP server is down, then goes through", async () => {
+  const { server, user, sendNotification } = await arrangeRecipient();
+  const stoppedInbox = await startSmtpInbox();
+  await stoppedInbox.close();
+  const workingMailer = server.context.mailer;
+  server.context.mailer = createSmtpMailer(stoppedInbox.url, "a@example.com");
+  sendNotification();
+  await server.advanceClock(0);
+  const [whileDown] = (await readInbox(user)).items;
+
+  server.context.mailer = workingMailer;
+  await server.advanceClock(1);
+
+  const [afterwards] = (await readInbox(user)).items;
+  expect([whileDown.mailFailure, afterwards.mailFailure]).toEqual([
+    "retrying",
+    null,
+  ]);
 });
 
 describe("recordMailInInbox", () => {
