@@ -28,7 +28,10 @@ jest.mock("expo-background-task", () => ({
 }));
 jest.mock("expo-task-manager", () => ({}));
 jest.mock("expo-intent-launcher", () => ({
-  ...jest.requireActual("expo-intent-launcher"),
+  ActivityAction: {
+    REQUEST_SCHEDULE_EXACT_ALARM:
+      "android.settings.REQUEST_SCHEDULE_EXACT_ALARM",
+  },
   startActivityAsync: jest.fn(),
 }));
 jest.mock("expo-constants", () => ({
