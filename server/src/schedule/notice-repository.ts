@@ -1,7 +1,7 @@
 import type { Database } from "../database/database.ts";
 import type { ScheduleItem } from "./schemas.ts";
 
-export interface MoveReport {
+interface MoveReport {
   itemId: string;
   userId: string;
   competitionId: string;
