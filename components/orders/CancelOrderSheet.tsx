@@ -16,7 +16,7 @@ export default function CancelOrderSheet({
   return (
     <ConfirmSheet
       title="Cancel this order?"
-      message={`You’ll give up your ${formatOrderItems(order)}, and there will be nothing to pay.`}
+      message={`This releases ${formatOrderItems(order)}, and there will be nothing to pay.`}
       confirmLabel="Yes, cancel it"
       cancelLabel="Keep it"
       isLoading={cancellation.isPending}

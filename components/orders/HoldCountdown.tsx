@@ -10,10 +10,8 @@ const WARNING_SECONDS = 5 * 60;
 /** Not a Notice, because a live region would be read aloud every second. */
 export default function HoldCountdown({
   expiresAt,
-  label = "Held for you",
 }: {
   expiresAt: string;
-  label?: string;
 }): ReactElement {
   const colors = useColors();
   const remainingSeconds = useSecondsUntil(expiresAt);
@@ -27,7 +25,7 @@ export default function HoldCountdown({
     >
       <Icon name="timer" color={color} size={18} />
       <Text variant="label" color={color} style={styles.label}>
-        {label}
+        Held for you
       </Text>
       <Text variant="bodyStrong" color={color} isTabular>
         {formatTimeLeft(remainingSeconds)} left

@@ -30,7 +30,7 @@ export default function InviteCard({
       icon="star"
       tone="success"
       title="A place has opened up"
-      message={`Accept by ${formatDateTime(expiresAt, timeZone)}. Entry fee: ${formatPrice(entry.section.feeMinor, currency)}.`}
+      message={`${formatPrice(entry.section.feeMinor, currency)} · accept by ${formatDateTime(expiresAt, timeZone)}`}
     >
       <HoldCountdown expiresAt={expiresAt} />
       <ErrorNotice error={acceptance.error} />

@@ -57,7 +57,10 @@ export default function OrderLines({ order }: { order: Order }): ReactElement {
           </CardList>
         </>
       )}
-      <PriceCard price={order}>
+      <PriceCard
+        price={order}
+        lines={order.lines.filter(({ kind }) => kind === "discount")}
+      >
         {listBalanceRows(order).map((row) => (
           <AmountRow key={row.label} {...row} currency={currency} />
         ))}

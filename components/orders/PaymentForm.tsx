@@ -1,5 +1,5 @@
-import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useRef, useState, type ReactElement } from "react";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import ActionBar from "@/components/ui/ActionBar";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
@@ -38,14 +38,14 @@ const METHOD_DETAILS: Record<
   PaymentMethod,
   { icon: IconName; description: string }
 > = {
-  card: { icon: "card", description: "Credit or debit, confirmed at once" },
+  card: { icon: "card", description: "Credit or debit" },
   instalment: {
     icon: "calendar",
-    description: "Spread the cost with a pay-later provider",
+    description: "Buy now, pay later",
   },
   invoice: {
     icon: "bank",
-    description: "Get an invoice now and pay from your bank",
+    description: "Pay against an invoice",
   },
 };
 

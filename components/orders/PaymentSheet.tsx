@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
 import QueryBoundary from "@/components/ui/QueryBoundary";
 import Sheet from "@/components/ui/Sheet";
-import { getPaymentTitle } from "@/lib/orders/status-text";
 import { useOrder } from "@/lib/orders/queries";
+import { getPaymentTitle, isAwaitingPayment } from "@/lib/orders/status-text";
 import PaymentSteps from "./PaymentSteps";
 
 interface PaymentSheetProps {
@@ -32,7 +32,11 @@ export default function PaymentSheet({
   return (
     <Sheet
       title={getPaymentTitle(order, isPayingInvoice)}
-      overline={order?.competition.name}
+      overline={
+        order && isAwaitingPayment(order, isPayingInvoice)
+          ? order.competition.name
+          : undefined
+      }
       isFullHeight
       onClose={closeSheet}
     >

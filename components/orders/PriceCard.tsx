@@ -10,15 +10,18 @@ import AmountRow from "./AmountRow";
 
 interface PriceCardProps {
   price: Schemas["Quote"] | Schemas["Order"];
+  /** The lines to add up above the total; all of them by default. */
+  lines?: Schemas["OrderLine"][];
   /** Further amounts, shown under the total. */
   children?: ReactNode;
 }
 
 export default function PriceCard({
   price,
+  lines = price.lines,
   children,
 }: PriceCardProps): ReactElement {
-  const { lines, currency, totalMinor, taxMinor, taxLabel } = price;
+  const { currency, totalMinor, taxMinor, taxLabel } = price;
   return (
     <CardList>
       {lines.length > 0 && (

@@ -1,11 +1,11 @@
 import { useAtomValue } from "jotai";
 import type { ReactElement } from "react";
+import QueryBoundary from "@/components/ui/QueryBoundary";
+import Sheet from "@/components/ui/Sheet";
 import SheetPortal from "@/components/ui/SheetPortal";
 import { useCompetition } from "@/lib/competitions/queries";
 import { dataOwnerIdAtom } from "@/lib/session/session";
 import { useProgressAtom } from "@/lib/wizard/wizard-state";
-import QueryBoundary from "@/components/ui/QueryBoundary";
-import Sheet from "@/components/ui/Sheet";
 import WizardSheet from "./WizardSheet";
 
 interface EntryWizardProps {

@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, type ReactElement } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import SectionFilters from "@/components/competition/SectionFilters";
 import SectionRow from "@/components/competition/SectionRow";
@@ -28,6 +28,13 @@ export default function SectionStep({
       .map(({ sectionId }) => sectionId),
   );
 
+  const listRef = useRef<FlashListRef<Schemas["Section"]>>(null);
+
+  // A new search starts at the top of its results.
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [search.kind, search.searchText]);
+
   function getBadge({
     id,
     isFull,
@@ -50,8 +57,7 @@ export default function SectionStep({
         <SectionFilters search={search} />
       </View>
       <FlashList
-        // A new search starts at the top of its results.
-        key={`${search.kind}:${search.searchText}`}
+        ref={listRef}
         data={search.matches}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (

@@ -25,7 +25,7 @@ export function describeOrderStatus(order: OrderSummary): {
     case "held":
       return {
         title: `${outstanding} to pay`,
-        message: `Pay before the hold ends to keep your ${formatOrderItems(order)}.`,
+        message: `For ${formatOrderItems(order)}. Pay before the hold ends.`,
       };
     case "invoiced":
       return {

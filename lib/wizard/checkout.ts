@@ -49,7 +49,7 @@ function getOpeningReason({ competition, draft }: Wizard): string | null {
     draft.replacesOrderId !== null ||
     draft.codes.some(({ kind }) => kind === "early");
   if (entryWindowState !== "not_open" || isAdmitted) return null;
-  return `Entries open ${formatDateTime(entriesOpenAt, timeZone)}. Your draft is saved until then.`;
+  return `Entries open ${formatDateTime(entriesOpenAt, timeZone)}. Your draft is saved.`;
 }
 
 function getRemedyAction(

@@ -12,7 +12,7 @@ interface WizardHeading {
 const TITLE_BY_STEP: Record<Exclude<WizardStep, "confirmation">, string> = {
   section: "Choose a section",
   performers: "Who’s performing?",
-  details: "About the performance",
+  details: "Title and details",
   extras: "Add extras",
   code: "Have a code?",
   summary: "Check your entries",

@@ -5,7 +5,7 @@ import type { Order } from "@/lib/orders/queries";
 import { formatDateTime } from "@/lib/time";
 import { describeRosterProblem, type RosterProblem } from "./roster";
 
-export type Remedy =
+type Remedy =
   | "joinWaitlist"
   | "enterSection"
   | "changePerformers"

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
+import { router } from "expo-router";
 import { openAuthSessionAsync, WebBrowserResultType } from "expo-web-browser";
 import { TEST_CARD_NUMBERS } from "@/dev/fake-card-tokenizer";
 import {
@@ -48,15 +49,20 @@ async function openPaymentSheet(adapters = createTestAdapters(server)) {
   return { user, order };
 }
 
-/** Submits `decision` on the provider's page, or only closes it when that is null. */
-function answerInstalmentPage(decision: "approve" | "decline" | null) {
+/** Submits `decision` on the provider's page and follows its return link, as Android does. Null only closes the page. */
+function answerInstalmentPage(
+  orderId: string,
+  decision: "approve" | "decline" | null,
+) {
   jest.mocked(openAuthSessionAsync).mockImplementation(async (url) => {
-    if (decision)
+    if (decision) {
       await fetch(url, {
         method: "POST",
         headers: { "Content-Type": "application/x-www-form-urlencoded" },
         body: `decision=${decision}`,
       });
+      router.navigate(`/payment-return?orderId=${orderId}`);
+    }
     return { type: WebBrowserResultType.DISMISS };
   });
 }
@@ -111,8 +117,8 @@ test("trying an unanswered payment again sends the same idempotency key", async 
 });
 
 test("an approved instalment plan is confirmed although the browser reports a dismissal", async () => {
-  await openPaymentSheet();
-  answerInstalmentPage("approve");
+  const { order } = await openPaymentSheet();
+  answerInstalmentPage(order.id, "approve");
 
   await pressControl(/^Instalments/, "radio");
   await pressControl("Continue to instalments");
@@ -121,8 +127,8 @@ test("an approved instalment plan is confirmed although the browser reports a di
 });
 
 test("after closing the instalment page, the order can be paid by card", async () => {
-  const { user } = await openPaymentSheet();
-  answerInstalmentPage(null);
+  const { user, order } = await openPaymentSheet();
+  answerInstalmentPage(order.id, null);
   await pressControl(/^Instalments/, "radio");
   await pressControl("Continue to instalments");
   await screen.findByText(/^Your instalment plan isn’t confirmed yet/);

@@ -112,14 +112,14 @@ test("every step", async ({ page, server, openApp }) => {
   await continueThrough(
     page,
     "Who’s performing?",
-    "About the performance",
+    "Title and details",
     "Add extras",
   );
   await clickControl(page, "Add another entry");
   await clickControl(page, /Tap Solo/);
   await captureText(page, /This section is full/, "08-full-section");
   await clickControl(page, /^Ana Tane/, "radio");
-  await continueThrough(page, "About the performance", "Add extras");
+  await continueThrough(page, "Title and details", "Add extras");
   await captureText(page, "Total (NZD)", "09-summary");
 
   await clickControl(page, "Choose how to pay");
@@ -143,7 +143,7 @@ test("a draft before entries open", async ({ page, server, openApp }) => {
   await clickControl(page, "Prepare entries");
   await clickControl(page, /Lyrical Solo/);
   await clickControl(page, /^Mia Tane/, "radio");
-  await continueThrough(page, "About the performance", "Have a code?");
+  await continueThrough(page, "Title and details", "Have a code?");
   await captureText(page, "Total (NZD)", "14-not-open");
   await clickControl(page, "Close");
   await page.getByRole("tab", { name: "My Comps" }).click();
@@ -165,7 +165,7 @@ test("a section that has just filled", async ({ page, server, openApp }) => {
   await clickControl(page, /Lyrical Solo/);
   await clickControl(page, /^Mia Tane/, "radio");
   await occupySection(server, section);
-  await continueThrough(page, "About the performance", "Have a code?");
+  await continueThrough(page, "Title and details", "Have a code?");
   await captureText(page, /has just filled/, "18-just-filled");
   await clickControl(page, "Move to waitlist");
   await clickControl(page, "Join waitlist");
