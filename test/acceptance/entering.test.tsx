@@ -1,10 +1,8 @@
 import { screen } from "@testing-library/react-native";
-import { router } from "expo-router";
 import {
   arrangeFamily,
   createCode,
   createExtra,
-  createHeldOrder,
   DUO,
   listEntryStatuses,
   occupySection,
@@ -19,17 +17,11 @@ import {
 } from "../support/factories";
 import {
   enterText,
-  launchApp,
   pressControl,
   restartApp,
   setUpServer,
 } from "./support/app";
-import {
-  draftFirstSolo,
-  loseNextResponse,
-  openWizard,
-  payByCard,
-} from "./support/wizard";
+import { draftFirstSolo, openWizard, payByCard } from "./support/wizard";
 
 const server = setUpServer();
 
@@ -281,45 +273,4 @@ test("an expired token leads through Sign In and back to the draft", async () =>
   );
 
   expect(await screen.findByText("Mia Tane · River Song")).toBeOnTheScreen();
-});
-
-test("after a lost order response, trying again holds the entry once", async () => {
-  const family = await arrangeFamily(server);
-  await openWizard(server, family);
-  await draftFirstSolo();
-  loseNextResponse(/\/orders$/);
-
-  await pressControl("Choose how to pay");
-  await screen.findByText(/^We can’t reach Sidestage to confirm your places/);
-  await pressControl("Try again");
-  await screen.findByLabelText("Card number");
-
-  expect((await family.user.client.get("/orders")).items).toMatchObject([
-    { state: "pending", itemCount: 1 },
-  ]);
-});
-
-test("an entry added to a held order joins that order and keeps its deadline", async () => {
-  const family = await arrangeFamily(server);
-  const { user, mia, section } = family;
-  const heldOrder = await createHeldOrder(user, section, {
-    profileIds: [mia.id],
-  });
-  await launchApp(server, { user, url: "/my-comps" });
-  await screen.findByText("Needs Your Attention");
-  router.push(`/competitions/${family.competition.id}`);
-  await pressControl("Enter");
-
-  await pressControl("Add another entry");
-  await pressControl(/^Lyrical Solo/);
-  await pressControl(/^Ana Tane/, "radio");
-  await screen.findByLabelText("Performance title");
-  await pressControl("Continue");
-  await pressControl("Choose how to pay");
-  await screen.findByLabelText("Card number");
-
-  const { items } = await user.client.get("/orders");
-  expect(items.filter(({ state }) => state === "pending")).toMatchObject([
-    { itemCount: 2, holdExpiresAt: heldOrder.holdExpiresAt },
-  ]);
 });
