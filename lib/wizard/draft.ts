@@ -4,7 +4,7 @@ import type { Competition } from "@/lib/competitions/queries";
 import { getOrderStage } from "@/lib/orders/order-state";
 import type { Order, OrderSummary } from "@/lib/orders/queries";
 
-export type OrderRequest =
+type OrderRequest =
   operations["createOrder"]["requestBody"]["content"]["application/json"];
 type EntryInput = Schemas["DraftEntry"];
 
