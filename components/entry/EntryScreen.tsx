@@ -92,7 +92,8 @@ function EntryContent({ entry }: { entry: Entry }): ReactElement {
       )}
       <SectionHeading title="Details" />
       <EntryDetailsCard entry={entry} isOpen={isOpen} onOpenTask={setTask} />
-      {entry.isWithdrawable && (
+      {/* An invitation is declined from its own card. */}
+      {entry.isWithdrawable && entry.status !== "invited" && (
         <Button
           label={getWithdrawalLabel(entry)}
           variant="plainDanger"

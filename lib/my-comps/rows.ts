@@ -8,7 +8,7 @@ import {
   type CompetitionEntries,
 } from "./season";
 
-export const COLLAPSED_ATTENTION_COUNT = 5;
+const COLLAPSED_ATTENTION_COUNT = 5;
 
 type Profile = Schemas["Profile"];
 

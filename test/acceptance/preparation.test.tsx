@@ -1,5 +1,9 @@
 import { screen } from "@testing-library/react-native";
-import { createEmailAddress, waitForEmailCode } from "../support/factories";
+import {
+  createEmailAddress,
+  waitForEmailCode,
+  waitForMailMatch,
+} from "../support/factories";
 import {
   arrangeSolo,
   WAIVER_TEXT,
@@ -136,6 +140,8 @@ test("offline, the upload control is disabled with a message", async () => {
 test("an upload whose token expires can be finished after signing in again", async () => {
   const { fileTransfer, user } = await openEntry(NEEDS_MUSIC);
   fileTransfer.chooseFixture("audio/pcm.wav");
+  const usedCode = await waitForEmailCode(server, user.email);
+  const newCodePattern = new RegExp(`^(?!${usedCode})\\d{6}$`, "m");
   interceptRequests(async (request, sendRequest) => {
     const response = await sendRequest();
     if (request.url.endsWith("/files"))
@@ -146,7 +152,10 @@ test("an upload whose token expires can be finished after signing in again", asy
 
   await enterText("Email", user.email);
   await pressControl("Email me a code");
-  await enterText(/code/i, await waitForEmailCode(server, user.email));
+  await enterText(
+    "6-digit code",
+    await waitForMailMatch(server, user.email, newCodePattern),
+  );
   await pressControl("Retry upload");
 
   expect(

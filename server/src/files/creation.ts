@@ -27,7 +27,7 @@ import {
 const ABANDONED_UPLOAD_MINUTES = 24 * 60;
 const MAX_NAME_LENGTH = 200;
 
-export interface FileDescription {
+interface FileDescription {
   purpose: FilePurpose;
   name: string;
 }
