@@ -18,15 +18,21 @@ const ICON_BY_KIND: Record<AttentionItem["kind"], IconName> = {
 interface AttentionRowProps {
   item: AttentionItem;
   now: number;
+  usesFullNames: boolean;
   onPress(): void;
 }
 
 export default function AttentionRow({
   item,
   now,
+  usesFullNames,
   onPress,
 }: AttentionRowProps): ReactElement {
-  const { title, subtitle, isUrgent } = describeAttentionItem(item, now);
+  const { title, subtitle, isUrgent } = describeAttentionItem(
+    item,
+    now,
+    usesFullNames,
+  );
   const upload = useUpload(
     item.kind === "music" ? { entryId: item.entryId, purpose: "music" } : null,
   );

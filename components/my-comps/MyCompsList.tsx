@@ -12,6 +12,7 @@ import Button from "@/components/ui/Button";
 import CardSegment from "@/components/ui/CardSegment";
 import SectionHeading from "@/components/ui/SectionHeading";
 import { useAttentionItems, type AttentionItem } from "@/lib/attention/queries";
+import { hasSharedFirstName } from "@/lib/attention/wording";
 import type { Entry } from "@/lib/entries/queries";
 import {
   buildAttentionRows,
@@ -49,6 +50,7 @@ export default function MyCompsList({
   // The chosen profile can be deleted in Account.
   const profileId =
     profiles?.find(({ id }) => id === chosenProfileId)?.id ?? null;
+  const usesFullNames = hasSharedFirstName(profiles ?? []);
   const rows = useMemo(
     () => [
       ...buildAttentionRows(attentionItems ?? [], isExpanded),
@@ -85,6 +87,7 @@ export default function MyCompsList({
         {row.type === "attention" && (
           <AttentionRow
             item={row.item}
+            usesFullNames={usesFullNames}
             now={now}
             onPress={() => openItem(row.item)}
           />

@@ -1,4 +1,4 @@
-import { describeAttentionItem } from "./wording";
+import { describeAttentionItem, hasSharedFirstName } from "./wording";
 
 const NOW = Date.parse("2027-06-27T00:00:00Z");
 
@@ -67,3 +67,24 @@ test("uses a group's whole name", () => {
 
   expect(describeAttentionItem(item, NOW).title).toBe("Add Bay Juniors’ music");
 });
+
+test.each([
+  ["Mia Tane", "Add Ana’s music"],
+  ["Ana Smith", "Add Ana Tane’s music"],
+])(
+  "with %s in the same account, the title is %s",
+  (otherName, expectedTitle) => {
+    const profiles = ["Ana Tane", otherName].map((name) => ({
+      kind: "performer",
+      name,
+    }));
+
+    const { title } = describeAttentionItem(
+      { ...ITEM, kind: "music" },
+      NOW,
+      hasSharedFirstName(profiles),
+    );
+
+    expect(title).toBe(expectedTitle);
+  },
+);

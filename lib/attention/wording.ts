@@ -1,6 +1,7 @@
-import { formatShortNames } from "@/lib/entries/labels";
+import { formatEntrants, formatShortNames } from "@/lib/entries/labels";
 import { formatMoney } from "@/lib/money";
-import { formatCount, joinParts } from "@/lib/text";
+import type { Profile } from "@/lib/profiles/queries";
+import { formatCount, getFirstName, joinParts } from "@/lib/text";
 import { formatDate, getDateInZone } from "@/lib/time";
 import type { AttentionItem } from "./queries";
 
@@ -12,36 +13,45 @@ interface AttentionWording {
   isUrgent: boolean;
 }
 
+/** True when a first name alone would not say whose task an item is. */
+export function hasSharedFirstName(profiles: Profile[]): boolean {
+  const firstNames = profiles
+    .filter(({ kind }) => kind === "performer")
+    .map(({ name }) => getFirstName(name));
+  return new Set(firstNames).size < firstNames.length;
+}
+
 export function describeAttentionItem(
   item: AttentionItem,
   now: number,
+  usesFullNames = false,
 ): AttentionWording {
+  if (item.kind === "payment") return describePayment(item, now);
+  const names = usesFullNames ? formatEntrants(item) : formatShortNames(item);
   switch (item.kind) {
     case "invite":
       return {
-        title: `A place opened up for ${formatShortNames(item)}`,
+        title: `A place opened up for ${names}`,
         subtitle: joinParts(
           item.sectionName,
           `accept within ${formatTimeLeft(item, now)}`,
         ),
         isUrgent: true,
       };
-    case "payment":
-      return describePayment(item, now);
     case "music":
       return {
-        title: `Add ${formatOwner(item)} music`,
+        title: `Add ${formatOwner(item, names)} music`,
         subtitle: joinParts(item.sectionName, formatDueDate(item, now)),
         isUrgent: isOverdue(item, now),
       };
     case "questions":
       return {
-        title: `Answer ${formatCount(item.unansweredCount, "question")} for ${formatShortNames(item)}`,
+        title: `Answer ${formatCount(item.unansweredCount, "question")} for ${names}`,
         subtitle: item.sectionName,
         isUrgent: isOverdue(item, now),
       };
     case "waiver":
-      return describeWaiver(item, now);
+      return describeWaiver(item, names, now);
   }
 }
 
@@ -69,9 +79,10 @@ function describePayment(
 
 function describeWaiver(
   item: ItemOfKind<"waiver">,
+  names: string,
   now: number,
 ): AttentionWording {
-  const waiver = `${formatOwner(item)} waiver`;
+  const waiver = `${formatOwner(item, names)} waiver`;
   if (item.hasMailFailed) {
     return {
       title: `Resend ${waiver}`,
@@ -91,8 +102,10 @@ function describeWaiver(
 }
 
 /** `Mia’s`, `James’s`, and `Juniors’` for a group with a plural name. */
-function formatOwner(item: ItemOfKind<"music" | "waiver">): string {
-  const names = formatShortNames(item);
+function formatOwner(
+  item: ItemOfKind<"music" | "waiver">,
+  names: string,
+): string {
   const isPlural =
     names.endsWith(" others") ||
     (names.endsWith("s") && item.performerIds.length > item.profiles.length);
