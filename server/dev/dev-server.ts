@@ -7,7 +7,7 @@ import { systemClock, type Clock } from "../src/clock.ts";
 import { parseConfig } from "../src/config.ts";
 import type { Context, Dependencies } from "../src/context.ts";
 import { openDatabase } from "../src/database/database.ts";
-import { handleError } from "../src/http/error-handler.ts";
+import { createErrorHandler } from "../src/http/error-handler.ts";
 import { startServer, stopServer } from "../src/http/lifecycle.ts";
 import { createSmtpMailer } from "../src/mail/mailer.ts";
 import {
@@ -72,7 +72,11 @@ export async function startDevServer(
     cors({ exposedHeaders: ["Date", "Content-Disposition"], maxAge: 600 }),
   );
   devApp.use("/dev/payments", payments.router);
-  devApp.use("/dev", createDevRouter(context, clock, inbox), handleError);
+  devApp.use(
+    "/dev",
+    createDevRouter(context, clock, inbox),
+    createErrorHandler(context.logger),
+  );
   devApp.use(app);
 
   const listenHost =

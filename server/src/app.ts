@@ -1,6 +1,4 @@
-import compression from "compression";
 import express, { type Express } from "express";
-import helmet from "helmet";
 import { z } from "zod";
 import { routes as accountRoutes } from "./account/routes.ts";
 import { jobs as alertJobs } from "./alerts/jobs.ts";
@@ -20,7 +18,14 @@ import { jobs as fileJobs } from "./files/jobs.ts";
 import { routes as fileRoutes } from "./files/routes.ts";
 import { routes as hostRoutes } from "./hosts/host-routes.ts";
 import { authenticateHost } from "./hosts/service.ts";
-import { handleError, handleUnknownRoute } from "./http/error-handler.ts";
+import {
+  createErrorHandler,
+  handleUnknownRoute,
+} from "./http/error-handler.ts";
+import {
+  createCommonHeadersHandler,
+  setBrowserHeaders,
+} from "./http/headers.ts";
 import { createOpenApiDocument } from "./http/openapi.ts";
 import { createRequestLogger } from "./http/request-logger.ts";
 import { createResponseCache } from "./http/response-cache.ts";
@@ -152,33 +157,21 @@ export function createApp(dependencies: Dependencies): {
   app.set("trust proxy", context.config.trustedProxyCount);
   // Private responses are never cached, and public ones set their own ETag.
   app.set("etag", false);
+  app.disable("x-powered-by");
   app.use(createRequestLogger(context.logger));
-  app.use(
-    helmet({
-      // Mail clients and link previews load the logo and posters from other origins.
-      crossOriginResourcePolicy: { policy: "cross-origin" },
-      contentSecurityPolicy: {
-        directives: {
-          imgSrc: ["'self'", "data:", "https:"],
-          upgradeInsecureRequests: null,
-        },
-      },
-    }),
-  );
-  app.use(compression());
-  // The app corrects its countdowns by this header, so it must come from the clock that sets deadlines.
-  app.use((_request, response, next) => {
-    response.setHeader("Date", context.clock.now().toUTCString());
-    next();
-  });
+  app.use(createCommonHeadersHandler(context.clock));
   app.use(
     createRouter(context, routes, {
       userSession: authenticateUser,
       hostKey: authenticateHost,
     }),
   );
-  app.use("/static", express.static(PUBLIC_DIRECTORY, { maxAge: "1h" }));
+  app.use(
+    "/static",
+    setBrowserHeaders,
+    express.static(PUBLIC_DIRECTORY, { maxAge: "1h" }),
+  );
   app.use(handleUnknownRoute);
-  app.use(handleError);
+  app.use(createErrorHandler(context.logger));
   return { app, context };
 }

@@ -1,4 +1,4 @@
-import { pino } from "pino";
+import { destination, pino } from "pino";
 import { createApp } from "./app.ts";
 import { systemClock } from "./clock.ts";
 import { loadConfigOrExit } from "./config.ts";
@@ -9,7 +9,7 @@ import { createSmtpMailer } from "./mail/mailer.ts";
 import { invoiceOnlyGateway } from "./payments/invoice-only-gateway.ts";
 
 const config = loadConfigOrExit();
-const logger = pino({ level: config.logLevel });
+const logger = pino({ level: config.logLevel }, destination({ sync: false }));
 const { app, context } = createApp({
   config,
   logger,

@@ -1,4 +1,5 @@
-import type { NextFunction, Request, Response } from "express";
+import type { ErrorRequestHandler, Request } from "express";
+import type { Logger } from "pino";
 import { ApiError } from "./errors.ts";
 
 const STORAGE_ERROR_CODE =
@@ -11,18 +12,20 @@ interface LibraryError extends Error {
   limit?: number;
 }
 
-export function handleError(
-  error: LibraryError,
-  request: Request,
-  response: Response,
-  next: NextFunction,
-): void {
-  const { status, code, message, details } = toApiError(error);
-  if (status >= 500) request.log.error({ err: error }, "request failed");
-  // Express closes the connection, so that a truncated download cannot pass as complete.
-  if (response.headersSent) return next(error);
-  response.removeHeader("Content-Disposition");
-  response.status(status).type("json").json({ code, message, details });
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error: LibraryError, request, response, next) => {
+    const { status, code, message, details } = toApiError(error);
+    // Only the stack is logged, since a library can attach the request's data to its error.
+    if (status >= 500)
+      logger.error(
+        { route: request.route?.path, stack: error.stack },
+        "request failed",
+      );
+    // Express closes the connection, so that a truncated download cannot pass as complete.
+    if (response.headersSent) return next(error);
+    response.removeHeader("Content-Disposition");
+    response.status(status).type("json").json({ code, message, details });
+  };
 }
 
 export function handleUnknownRoute(request: Request): never {

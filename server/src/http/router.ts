@@ -1,3 +1,4 @@
+import compression from "compression";
 import express, {
   type Request,
   type RequestHandler,
@@ -6,6 +7,7 @@ import express, {
 import { z } from "zod";
 import type { Context } from "../context.ts";
 import { ApiError, parseInput } from "./errors.ts";
+import { setBrowserHeaders } from "./headers.ts";
 import { SerializedJson } from "./response-cache.ts";
 import {
   getSuccessStatus,
@@ -22,33 +24,59 @@ export type Authenticators = {
   ) => CallerBySecurity[Scheme] | undefined;
 };
 
+/** A smaller body fits in a few packets, and compressing it would cost more than building it. */
+const compressResponse = compression({ threshold: "4kb" });
 const parseJsonBody = express.json({ limit: "1mb" });
 const parseBulkJsonBody = express.json({ limit: "30mb" });
 
+/** Express tries a router's routes one by one, so each first path segment gets its own router. */
 export function createRouter(
   context: Context,
   routes: Route[],
   authenticators: Authenticators,
-): Router {
-  const router = express.Router();
+): RequestHandler {
+  const routersBySegment = new Map<string, Router>();
   for (const route of routes) {
-    const handlers: RequestHandler[] = [];
-    // Authentication comes first, so that no anonymous caller can make the server read a bulk body.
-    if (route.security !== "public") {
-      handlers.push(
-        createAuthenticationHandler(context, route.security, authenticators),
-      );
-    }
-    if (route.body)
-      handlers.push(route.isBulkWrite ? parseBulkJsonBody : parseJsonBody);
-    handlers.push(...(route.createMiddleware?.(context) ?? []));
+    const segment = getFirstSegment(route.path);
+    const router = routersBySegment.get(segment) ?? express.Router();
+    routersBySegment.set(segment, router);
     router[route.method](
       route.path,
-      ...handlers,
-      createRouteHandler(context, route),
+      createHandlers(context, route, authenticators),
     );
   }
-  return router;
+  return (request, response, next) => {
+    const router = routersBySegment.get(getFirstSegment(request.path));
+    if (router) router(request, response, next);
+    else next();
+  };
+}
+
+function getFirstSegment(path: string): string {
+  return path.split("/", 2)[1]?.toLowerCase() ?? "";
+}
+
+function createHandlers(
+  context: Context,
+  route: Route,
+  authenticators: Authenticators,
+): RequestHandler[] {
+  const handlers: RequestHandler[] = [];
+  if (route.response && !(route.response instanceof z.ZodType))
+    handlers.push(setBrowserHeaders, compressResponse);
+  // Authentication precedes parsing, so that no anonymous caller can make the server read a bulk body.
+  if (route.security !== "public") {
+    handlers.push(
+      createAuthenticationHandler(context, route.security, authenticators),
+    );
+  }
+  if (route.body)
+    handlers.push(route.isBulkWrite ? parseBulkJsonBody : parseJsonBody);
+  return [
+    ...handlers,
+    ...(route.createMiddleware?.(context) ?? []),
+    createRouteHandler(context, route),
+  ];
 }
 
 function getBearerToken(request: Request): string | undefined {
@@ -88,9 +116,13 @@ function createRouteHandler(context: Context, route: Route): RequestHandler {
       request,
       response,
     });
-    if (result instanceof SerializedJson) result.send(request, response);
-    else if (route.response instanceof z.ZodType)
-      response.json(route.response.parse(result));
-    else if (!route.response) response.end();
+    if (result instanceof SerializedJson) {
+      result.send(request, response);
+    } else if (route.response instanceof z.ZodType) {
+      const body = route.response.parse(result);
+      compressResponse(request, response, () => response.json(body));
+    } else if (!route.response) {
+      response.end();
+    }
   };
 }
