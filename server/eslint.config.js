@@ -13,6 +13,7 @@ const LAYERS = [
   ["profiles", "competitions", "favourites", "notifications"],
   ["auth", "hosts", "files"],
   [
+    "common",
     "database",
     "http",
     "mail",
