@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
+import type { Difference } from "../common/replacement.ts";
 import type { Context } from "../context.ts";
 import { assertWithinLimit } from "../http/errors.ts";
 import { assertNoIssues, type FieldIssue } from "./constraints.ts";
@@ -25,13 +26,6 @@ import { getHostCompetition, getSections } from "./service.ts";
 /** An omitted field keeps its stored value, or takes its default in a new section. */
 type SectionReplacement = Partial<SectionInput>;
 
-interface SectionDifference {
-  added: Section[];
-  changed: { before: Section; after: Section }[];
-  removed: Section[];
-  unchangedCount: number;
-}
-
 /**
  * Replaces all of a competition's sections, atomically. A section that continues a stored one
  * keeps its id. Invalid items throw `validation_failed` with paths such as `items.3.maxSize`.
@@ -41,7 +35,7 @@ export function replaceSections(
   hostId: string,
   competitionId: string,
   { items, dryRun }: { items: SectionReplacement[]; dryRun: boolean },
-): SectionDifference {
+): Difference<Section> {
   assertWithinLimit(
     "sectionsPerCompetition",
     items.length,
@@ -70,7 +64,7 @@ export function replaceSections(
       ...findRemovalIssues(context, removed),
     ]);
 
-    const difference: SectionDifference = {
+    const difference: Difference<Section> = {
       added: [],
       changed: [],
       removed,
@@ -170,7 +164,7 @@ function findRemovalIssues(context: Context, removed: Section[]): FieldIssue[] {
 function applyDifference(
   context: Context,
   competitionId: string,
-  { added, changed, removed }: SectionDifference,
+  { added, changed, removed }: Difference<Section>,
 ): void {
   const { database } = context;
   for (const { id } of removed) deleteSectionRow(database, id);

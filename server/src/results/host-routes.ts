@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { dryRunQuerySchema } from "../common/replacement.ts";
 import { createListSchema, idParamsSchema } from "../http/fields.ts";
 import { defineRoute, type Route } from "../http/route.ts";
 import { PDF_CONTENT } from "../pdf/render.ts";
@@ -40,7 +40,7 @@ export const routes: Route[] = [
     path: "/host/competitions/:id/results",
     security: "hostKey",
     params: idParamsSchema,
-    query: z.object({ dryRun: z.stringbool().default(false) }),
+    query: dryRunQuerySchema,
     body: resultsInputSchema,
     isBulkWrite: true,
     response: resultDifferenceSchema,

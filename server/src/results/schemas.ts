@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { createDifferenceSchema } from "../common/replacement.ts";
 import {
   createOptionalField,
   createPatchSchema,
@@ -100,16 +101,9 @@ export const resultRecordSchema = z
   .meta({ id: "ResultRecord" });
 export type ResultRecord = z.infer<typeof resultRecordSchema>;
 
-export const resultDifferenceSchema = z
-  .object({
-    added: z.array(resultRecordSchema),
-    changed: z.array(
-      z.object({ before: resultRecordSchema, after: resultRecordSchema }),
-    ),
-    removed: z.array(resultRecordSchema),
-    unchangedCount: z.int(),
-  })
-  .meta({ id: "ResultDifference" });
+export const resultDifferenceSchema = createDifferenceSchema(
+  resultRecordSchema,
+).meta({ id: "ResultDifference" });
 export type ResultDifference = z.infer<typeof resultDifferenceSchema>;
 
 export const releaseSchema = z

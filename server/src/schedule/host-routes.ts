@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { dryRunQuerySchema } from "../common/replacement.ts";
 import { createListSchema, idParamsSchema } from "../http/fields.ts";
 import { pageQuerySchema } from "../http/pagination.ts";
 import { defineRoute, type Route } from "../http/route.ts";
@@ -39,7 +39,7 @@ export const routes: Route[] = [
     path: "/host/competitions/:id/schedule",
     security: "hostKey",
     params: idParamsSchema,
-    query: z.object({ dryRun: z.stringbool().default(false) }),
+    query: dryRunQuerySchema,
     body: scheduleInputSchema,
     isBulkWrite: true,
     response: scheduleDifferenceSchema,

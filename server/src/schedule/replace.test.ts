@@ -118,6 +118,14 @@ describe("PUT /host/competitions/:id/schedule", () => {
     expect(items.map((item) => item.stageName)).toEqual(["Studio", "Studio"]);
   });
 
+  test("refuses a misspelt dryRun instead of writing", async () => {
+    const { writeSchedule } = await arrangeFestival();
+
+    const response = await writeSchedule([buildBreak("12:00")], "?dryrun=true");
+
+    expect(response.body.code).toBe("validation_failed");
+  });
+
   test("writes nothing in a dry run", async () => {
     const { publishSchedule, writeSchedule, readItems } =
       await arrangeFestival();

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { createDifferenceSchema } from "../common/replacement.ts";
 import {
   createOptionalField,
   createPatchSchema,
@@ -116,16 +117,9 @@ export const scheduleSchema = z
   .meta({ id: "Schedule" });
 export type Schedule = z.infer<typeof scheduleSchema>;
 
-export const scheduleDifferenceSchema = z
-  .object({
-    added: z.array(scheduleRecordSchema),
-    changed: z.array(
-      z.object({ before: scheduleRecordSchema, after: scheduleRecordSchema }),
-    ),
-    removed: z.array(scheduleRecordSchema),
-    unchangedCount: z.int(),
-  })
-  .meta({ id: "ScheduleDifference" });
+export const scheduleDifferenceSchema = createDifferenceSchema(
+  scheduleRecordSchema,
+).meta({ id: "ScheduleDifference" });
 export type ScheduleDifference = z.infer<typeof scheduleDifferenceSchema>;
 export type ScheduleChange = ScheduleDifference["changed"][number];
 

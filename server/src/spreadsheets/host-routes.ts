@@ -1,5 +1,6 @@
 import { pipeline } from "node:stream/promises";
 import express from "express";
+import { dryRunQuerySchema } from "../common/replacement.ts";
 import type { Competition } from "../competitions/schemas.ts";
 import { getHostCompetition } from "../competitions/service.ts";
 import type { Context } from "../context.ts";
@@ -13,7 +14,6 @@ import { exportSchedule, importSchedule } from "./schedule-sheet.ts";
 import {
   CONTENT_TYPE_BY_FORMAT,
   exportQuerySchema,
-  importQuerySchema,
   importReportSchema,
   type Sheet,
 } from "./schemas.ts";
@@ -37,7 +37,7 @@ function defineImportRoute(
     path: `/host/competitions/:id/${sheetName.toLowerCase()}/import`,
     security: "hostKey",
     params: idParamsSchema,
-    query: importQuerySchema,
+    query: dryRunQuerySchema,
     rawBody: SHEET_CONTENT,
     response: importReportSchema,
     createMiddleware: () => [readSheetBody],

@@ -1,5 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 import type { z } from "zod";
+import type { Difference } from "../common/replacement.ts";
 import type { FieldIssue } from "../competitions/constraints.ts";
 import { ApiError } from "../http/errors.ts";
 import {
@@ -12,13 +13,6 @@ import type { ImportReport, SheetRecord } from "./schemas.ts";
 import type { Table } from "./table.ts";
 
 const ROWS_PER_TURN = 1000;
-
-interface Difference<Stored> {
-  added: Stored[];
-  changed: { before: Stored; after: Stored }[];
-  removed: Stored[];
-  unchangedCount: number;
-}
 
 /** Maps a sheet onto the schema and the service of the JSON API, which hold every rule. */
 interface Importer<Item, Stored> {

@@ -2,7 +2,8 @@ import { CellError, type SheetIssue } from "./issues.ts";
 import type { SheetRow } from "./layout.ts";
 import { ENCODING_MESSAGE, hasEncodingError, type Table } from "./table.ts";
 
-const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|DIV\/0)!)$/;
+const FORMULA_ERROR_PATTERN =
+  /^#(N\/A|NAME\?|(REF|VALUE|NUM|NULL|DIV\/0|SPILL|CALC|FIELD|BLOCKED|CONNECT|BUSY|UNKNOWN|ERROR)!)$/;
 
 /** Returns the value of a cell that is not empty, or throws a `CellError`. */
 export type CellParser<Value> = (

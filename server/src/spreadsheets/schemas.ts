@@ -9,11 +9,6 @@ export const exportQuerySchema = z.object({
   format: z.enum(["csv", "xlsx"]).default("csv"),
 });
 
-/** Strict, so that a misspelt `dryRun` is refused instead of writing. */
-export const importQuerySchema = z.strictObject({
-  dryRun: z.stringbool().default(false),
-});
-
 const sheetRecordSchema = z
   .record(z.string(), z.union([z.string(), z.number()]).nullable())
   .meta({ id: "SheetRecord", description: "Cell values by column name" });

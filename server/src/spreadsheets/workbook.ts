@@ -2,9 +2,12 @@ import { once } from "node:events";
 import { createRequire } from "node:module";
 import { Worker } from "node:worker_threads";
 import writeExcelFile from "write-excel-file/node";
-import { createFileError } from "./issues.ts";
 import type { SheetRow } from "./layout.ts";
 import type { Sheet } from "./schemas.ts";
+import {
+  createUnreadableWorkbookError,
+  prepareWorkbook,
+} from "./workbook-archive.ts";
 
 const MAX_WORKER_HEAP_MEGABYTES = 512;
 const COLUMN_WIDTH = { min: 8, max: 44 };
@@ -14,7 +17,7 @@ const SIGNIFICANT_DIGIT_COUNT = 15;
 
 type CellValue = string | number | boolean | Date | null;
 
-/** Parsing blocks its thread, and a small file can expand beyond any heap, so a worker does it. */
+/** Parsing blocks its thread, and can exhaust its heap, so a worker does it. */
 const WORKER_SOURCE = `
   const { parentPort, workerData } = require("node:worker_threads");
   require(workerData.libraryPath)(Buffer.from(workerData.content)).then((sheets) =>
@@ -37,16 +40,12 @@ export async function readWorkbook(
   const worker = new Worker(WORKER_SOURCE, {
     eval: true,
     execArgv: [],
-    workerData: { libraryPath, content },
+    workerData: { libraryPath, content: await prepareWorkbook(content) },
     resourceLimits: { maxOldGenerationSizeMb: MAX_WORKER_HEAP_MEGABYTES },
   });
   worker.once("exit", () => worker.emit("message", undefined));
   const [sheets] = await once(worker, "message").catch(() => []);
-  if (!sheets) {
-    throw createFileError(
-      "The file is damaged, too large once unpacked, or not an .xlsx workbook. Save it again as .xlsx or CSV UTF-8",
-    );
-  }
+  if (!sheets) throw createUnreadableWorkbookError();
   return (sheets as { name: string; rows: [number, CellValue[]][] }[]).map(
     ({ name, rows }) => ({
       name,
