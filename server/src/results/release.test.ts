@@ -87,7 +87,8 @@ describe("a release", () => {
 
   test("sends an account with several entries one message", async () => {
     const judging = await arrangeWrittenResult();
-    await judging.enterSecondSection();
+    const secondEntry = await judging.enterSecondSection();
+    await judging.writeResult(RESULT_INPUT, secondEntry.id);
 
     await judging.releaseCompetition();
 
@@ -95,6 +96,17 @@ describe("a release", () => {
       await readResultMessages(judging.server, judging.user),
     ).toMatchObject([
       { target: { kind: "results", id: judging.competition.id } },
+    ]);
+  });
+
+  test("sends an entrant without a result to the placings", async () => {
+    const { server, user, competition, releaseSection } =
+      await arrangeJudging();
+
+    await releaseSection();
+
+    expect(await readResultMessages(server, user)).toMatchObject([
+      { target: { kind: "results", id: competition.id } },
     ]);
   });
 

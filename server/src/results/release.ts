@@ -29,11 +29,13 @@ function announceRelease(
 ): void {
   const { competitionId, sectionIds } = scope;
   publishChange(context, { competitionId, sectionIds }, entries);
+  // The personal message promises a result, so an entrant without one gets the shared message.
+  const entrantIds = entries.filter(isCompeting).map(({ userId }) => userId);
   notifyAccounts(context, {
     kind: "release",
     competitionId,
-    entries: entries.filter(isCompeting),
-    followerIds: listFollowerIds(context.database, scope),
+    entries: entries.filter(({ hasResult }) => hasResult === 1),
+    followerIds: [...entrantIds, ...listFollowerIds(context.database, scope)],
   });
 }
 
