@@ -17,6 +17,7 @@ import {
   createEntrant,
   createPaidOrder,
   joinWaitlist,
+  payOrder,
   readEntry,
 } from "../../test/support/orders.ts";
 import {
@@ -241,6 +242,24 @@ describe("after DELETE /me", () => {
     expect((await readEntry(waitingEntrant, waitingEntry)).status).toBe(
       "invited",
     );
+  });
+
+  test("invoiced tickets go back on sale", async () => {
+    const { server, entrant, competition, addTicketType } =
+      await arrangeCompetition({ competition: { ticketsEnabled: true } });
+    const ticketType = await addTicketType({ capacity: 2 });
+    const order = await postJson(entrant.client, "/ticket-orders", {
+      competitionId: competition.id,
+      tickets: [{ ticketTypeId: ticketType.id, qty: 2 }],
+    });
+    await payOrder(entrant, order, { method: "invoice" });
+
+    await entrant.client.delete("/me");
+
+    const { body } = await server.guest.get(
+      `/competitions/${competition.id}/ticket-types`,
+    );
+    expect(body.items).toMatchObject([{ remainingCapacity: 2 }]);
   });
 
   test("every session has ended", async () => {

@@ -235,7 +235,10 @@ export function cancelHeldOrder(
   });
 }
 
-/** For account deletion: withdraws from every competition that has not started, and ends holds. */
+/**
+ * For account deletion: withdraws from every competition that has not started, and cancels holds
+ * and unpaid tickets.
+ */
 export function withdrawFutureEntries(context: Context, userId: string): void {
   runOrderTransaction(context, () => {
     const entries = listFutureEntryRecords(
@@ -253,7 +256,10 @@ export function withdrawFutureEntries(context: Context, userId: string): void {
       );
     }
     for (const order of listUserOrders(context.database, userId)) {
-      if (order.holdExpiresAt !== null) failOrder(context, order, "withdrawn");
+      const hasUnpaidTickets =
+        order.kind === "tickets" && order.state === "pending";
+      if (order.holdExpiresAt !== null || hasUnpaidTickets)
+        failOrder(context, order, "withdrawn");
     }
   });
 }
