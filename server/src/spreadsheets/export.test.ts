@@ -80,9 +80,9 @@ describe.each(["csv", "xlsx"])("importing an export in %s", (format) => {
     [
       "sections",
       [
-        `${SECTIONS_HEADER},Max age,Time limit (minutes),Question 1,Question 1 required`,
-        `1,${quotedTitle},solo,1,1,20,12.55,11,1.67,=Teacher?,Yes`,
-        ",Troupe,group,4,40,5,0,,,,",
+        `${SECTIONS_HEADER},Max age,Time limit (minutes),Question 1,Question 2,Question 2 required`,
+        `1,${quotedTitle},solo,1,1,20,12.55,11,1.67,Teacher,=Costume?,Yes`,
+        ",Troupe,group,4,40,5,0,,,,,",
       ],
     ],
     [
