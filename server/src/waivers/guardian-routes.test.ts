@@ -52,6 +52,21 @@ test("the guardian gets a copy of the signed text", async () => {
   expect(mail.text).toContain(WAIVER_TEXT);
 });
 
+test("deleting the account erases a copy that is not yet delivered", async () => {
+  const { server, user, linkPath } = await arrangeLink();
+  server.inbox.setRefusal(451);
+  await signByLink(server, linkPath);
+  await server.advanceClock(0);
+
+  await user.client.delete("/me");
+
+  server.inbox.setRefusal(null);
+  await server.advanceClock(60);
+  expect(await server.readMail(GUARDIAN_EMAIL)).toMatchObject([
+    { subject: "Please sign the waiver for Mia Tane" },
+  ]);
+});
+
 test("of two concurrent signatures, one is stored", async () => {
   const { server, linkPath } = await arrangeLink();
 

@@ -121,6 +121,7 @@ export function signWaiverByLink(
     enqueueMail(context, {
       ...createSignedCopyMail(link, signature),
       to: signerEmail,
+      userId: link.userId,
     });
   });
 }
