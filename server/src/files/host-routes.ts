@@ -10,12 +10,12 @@ import {
 import { getFileForHost } from "./service.ts";
 import { receiveUpload } from "./upload.ts";
 
-const HOST_PURPOSES: FilePurpose[] = ["poster", "judge_audio", "report"];
+const HOST_PURPOSES: FilePurpose[] = ["judge_audio", "report"];
 
 export const routes: Route[] = [
   defineRoute({
     operationId: "uploadHostFile",
-    summary: "Upload a poster, judge audio or a report",
+    summary: "Upload judge audio or a report",
     method: "post",
     path: "/host/files",
     security: "hostKey",

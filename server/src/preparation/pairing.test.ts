@@ -113,9 +113,9 @@ test("another user cannot create a code for the entry", async () => {
 test.each([
   ["get", "/pairing/000000"],
   ["post", "/pairing/000000/files"],
-])("%s %s is rate-limited after 50 wrong codes", async (method, route) => {
+])("%s %s is rate-limited after 500 wrong codes", async (method, route) => {
   const server = await startTestServer();
-  for (let attempt = 0; attempt < 50; attempt++) {
+  for (let attempt = 0; attempt < 500; attempt++) {
     await server.guest[method](route).expect(404);
   }
 

@@ -19,8 +19,9 @@ import {
 } from "./schemas.ts";
 import { editEntry } from "./service.ts";
 
+/** A whole theatre shares one IP address, and each of its uploads counts until it succeeds. */
 function limitWrongCodes(): RequestHandler[] {
-  return [limitFailuresByAddress({ limit: 50, windowMinutes: 10 })];
+  return [limitFailuresByAddress({ limit: 500, windowMinutes: 10 })];
 }
 
 export const routes: Route[] = [
