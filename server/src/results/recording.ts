@@ -133,6 +133,15 @@ function applyDifference(
   if (entries.length === 0) return;
   const sectionIds = [...new Set(entries.map(({ sectionId }) => sectionId))];
   publishChange(context, { competitionId, sectionIds }, entries);
-  const kind = changed.length + removed.length > 0 ? "correction" : "release";
-  notifyAccounts(context, { kind, competitionId, entries });
+  // `hasResult` was read before this write.
+  notifyAccounts(context, {
+    kind: "release",
+    competitionId,
+    entries: entries.filter(({ hasResult }) => hasResult === 0),
+  });
+  notifyAccounts(context, {
+    kind: "correction",
+    competitionId,
+    entries: entries.filter(({ hasResult }) => hasResult === 1),
+  });
 }

@@ -247,6 +247,24 @@ describe("a correction", () => {
     ]);
   });
 
+  test("of another entry does not make a first result a correction", async () => {
+    const judging = await arrangeJudging();
+    const otherEntry = await judging.enterOtherFamily("Isla Moore");
+    await judging.writeResult({ placing: 1 }, otherEntry.id);
+    await judging.releaseSection();
+
+    await judging.writeResults([
+      { entryId: judging.entry.id, placing: 1 },
+      { entryId: otherEntry.id, placing: 2 },
+    ]);
+
+    const messages = await readResultMessages(judging.server, judging.user);
+    expect(messages).toMatchObject([
+      { title: "Results are in" },
+      { title: "Results are in" },
+    ]);
+  });
+
   test("that changes nothing notifies no one", async () => {
     const judging = await arrangeWrittenResult();
     await judging.releaseSection();
