@@ -142,6 +142,21 @@ describe("buying", () => {
     },
   );
 
+  test("a late payment of a deleted account is all a refund due", async () => {
+    const { server, host, entrant, requestTickets } = await arrangeTickets();
+    const order = await payOrder(entrant, (await requestTickets(2)).body, {
+      method: "instalment",
+    });
+    await server.advanceClock(31);
+    await entrant.client.delete("/me");
+
+    await decideInstalment(order, "approve");
+
+    await server.advanceClock(0);
+    const { body } = await host.client.get(`/host/orders/${order.id}`);
+    expect(body).toMatchObject({ state: "failed", refundDueMinor: 3000 });
+  });
+
   test.each([
     [50, undefined],
     [51, { limitName: "unpaidTickets", limit: 50 }],

@@ -1,3 +1,4 @@
+import { findUser } from "../../auth/repository.ts";
 import { getInstant } from "../../clock.ts";
 import {
   getSection,
@@ -93,6 +94,8 @@ export function restoreExpiredOrder(
   context: Context,
   order: OrderRecord,
 ): OrderRecord | undefined {
+  const isAccountDeleted = !findUser(context.database, order.userId);
+  if (isAccountDeleted) return undefined;
   const checkout = loadCheckout(context, order.userId, order.competitionId);
   if (checkout.competition.endsAt <= getInstant(context.clock))
     return undefined;
