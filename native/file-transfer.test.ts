@@ -25,12 +25,10 @@ function shareReport(text) {
 
 test("measures a picked file whose provider reports no size", async () => {
   const { uri } = createPickedCopy();
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri, name: "River Song.mp3" }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri, name: "River Song.mp3" }],
+  });
 
   expect(await fileTransfer.pickFile(["audio/*"])).toEqual({
     uri,

@@ -29,7 +29,8 @@ CREATE TABLE schedule_items (
   CHECK (kind <> 'competitor' OR entryId IS NOT NULL),
   CHECK (kind <> 'section' OR (sectionId IS NOT NULL AND entryId IS NULL))
 ) STRICT;
-CREATE INDEX schedule_items_by_stage ON schedule_items (competitionId, eventDay, stageName);
+CREATE INDEX schedule_items_by_stage
+  ON schedule_items (competitionId, eventDay, stageName, currentStart);
 CREATE INDEX schedule_items_by_section ON schedule_items (sectionId, entryId);
 CREATE INDEX schedule_items_by_entry ON schedule_items (entryId) WHERE entryId IS NOT NULL;
 CREATE INDEX pending_schedule_items ON schedule_items (currentStart) WHERE status = 'scheduled';

@@ -23,14 +23,17 @@ export class SerializedJson {
   }
 
   send(request: Request, response: Response): void {
+    response.setHeader("ETag", this.etag);
+    response.setHeader("Cache-Control", "no-cache");
+    response.setHeader("Vary", "Accept-Encoding");
+    if (request.fresh) return void response.writeHead(304).end();
+
     const acceptsGzip = request.acceptsEncodings("gzip") === "gzip";
+    const body = acceptsGzip ? this.gzipBody : this.body;
     if (acceptsGzip) response.setHeader("Content-Encoding", "gzip");
     response.setHeader("Content-Type", "application/json; charset=utf-8");
-    response.setHeader("Cache-Control", "no-cache");
-    response.setHeader("ETag", this.etag);
-    response
-      .vary("Accept-Encoding")
-      .send(acceptsGzip ? this.gzipBody : this.body);
+    response.setHeader("Content-Length", body.length);
+    response.end(body);
   }
 }
 

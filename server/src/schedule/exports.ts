@@ -1,6 +1,8 @@
+import { setImmediate } from "node:timers/promises";
 import ical, { ICalEventStatus } from "ical-generator";
 import { LRUCache } from "lru-cache";
 import { getInstant } from "../clock.ts";
+import type { Competition } from "../competitions/schemas.ts";
 import { getPublishedCompetition } from "../competitions/service.ts";
 import type { Context } from "../context.ts";
 import { renderPdf } from "../pdf/render.ts";
@@ -38,16 +40,25 @@ export async function exportFullPdf(
   const { name, venueName, timeZone } = competition;
   const key = [competitionId, revision, name, venueName, timeZone].join();
   const content = await fullPdfCache.forceFetch(key, {
-    context: () =>
-      renderPdf(
-        buildFullScheduleContent(
-          competition,
-          listPublicItems(context.database, competitionId),
-          getInstant(context.clock),
-        ),
-      ),
+    context: () => renderFullPdf(context, competition),
   });
   return { fileName: `${name} schedule`, content };
+}
+
+/** Yields between the steps, since each takes tens of milliseconds on a large schedule. */
+async function renderFullPdf(
+  context: Context,
+  competition: Competition,
+): Promise<Buffer> {
+  const items = listPublicItems(context.database, competition.id);
+  await setImmediate();
+  const content = buildFullScheduleContent(
+    competition,
+    items,
+    getInstant(context.clock),
+  );
+  await setImmediate();
+  return renderPdf(content);
 }
 
 export async function exportOwnPdf(

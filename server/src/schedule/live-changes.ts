@@ -20,6 +20,7 @@ import {
   increaseRevision,
   listStageNames,
   listStageRecords,
+  listStageRecordsFrom,
   updateRecord,
 } from "./repository.ts";
 import type {
@@ -59,7 +60,9 @@ export function shiftStage(
     const firstRecord = getHostRecord(context, hostId, itemId);
     const { competitionId } = firstRecord;
     const competition = getHostCompetition(context, hostId, competitionId);
-    const records = listStageRecords(context.database, firstRecord);
+    // Only an advance can move items further back than the first one's heading.
+    const listRecords = minutes < 0 ? listStageRecords : listStageRecordsFrom;
+    const records = listRecords(context.database, firstRecord);
     const starts = calculateShiftedStarts(records, itemId, minutes);
 
     const changes = records.flatMap((before) => {

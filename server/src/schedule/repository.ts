@@ -100,6 +100,23 @@ export function listStageRecords(
   );
 }
 
+/** Like `listStageRecords`, but only from the start time before `record`'s onward. */
+export function listStageRecordsFrom(
+  database: Database,
+  record: ScheduleRecord,
+): ScheduleRecord[] {
+  return database.all(
+    `${SELECT_RECORDS} WHERE items.competitionId = :competitionId
+       AND items.eventDay = :eventDay AND items.stageName = :stageName
+       AND items.currentStart >= (
+         SELECT coalesce(max(currentStart), '') FROM schedule_items
+         WHERE competitionId = :competitionId AND eventDay = :eventDay
+           AND stageName = :stageName AND currentStart < :currentStart
+       ) ${RUNNING_ORDER}`,
+    record,
+  );
+}
+
 export function findHostRecord(
   database: Database,
   hostId: string,
