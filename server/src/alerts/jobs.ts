@@ -1,10 +1,10 @@
 import { getInstant } from "../clock.ts";
 import type { Context, Job } from "../context.ts";
+import { listCompetitionFollowerIds } from "../favourites/repository.ts";
 import { formatVenueDateTime } from "../http/format.ts";
 import { notifyUsers } from "../notifications/service.ts";
 import {
   insertEntriesOpenAlert,
-  listFollowerIds,
   listUnannouncedOpenings,
   type Opening,
 } from "./repository.ts";
@@ -46,7 +46,7 @@ function announceOpening(
     leadMinutes,
   });
   notifyUsers(context, {
-    userIds: listFollowerIds(context.database, competitionId),
+    userIds: listCompetitionFollowerIds(context.database, competitionId),
     type: "entries_open",
     competitionId,
     title,

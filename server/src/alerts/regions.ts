@@ -2,7 +2,7 @@ import type { Country } from "../http/fields.ts";
 import { STANDARD_REGIONS } from "./standard-regions.ts";
 
 /** Drops case, accents, spaces, punctuation and a trailing "region". */
-function normalizeName(name: string): string {
+function normaliseName(name: string): string {
   return name
     .normalize("NFD")
     .toLowerCase()
@@ -11,14 +11,14 @@ function normalizeName(name: string): string {
     .replace(/[^\p{Lu}\p{Ll}\p{Lo}\p{N}]/gu, "");
 }
 
-/** Maps `country:alias` to the normalized standard name. */
+/** Maps `country:alias` to the normalised standard name. */
 const keysByAlias = new Map<string, string>();
 for (const [country, regions] of Object.entries(STANDARD_REGIONS)) {
   for (const [name, aliases] of Object.entries(regions)) {
     for (const alias of aliases) {
       keysByAlias.set(
-        `${country}:${normalizeName(alias)}`,
-        normalizeName(name),
+        `${country}:${normaliseName(alias)}`,
+        normaliseName(name),
       );
     }
   }
@@ -26,8 +26,8 @@ for (const [country, regions] of Object.entries(STANDARD_REGIONS)) {
 
 /** Equal for two spellings of one region, such as "NSW" and "new south wales". */
 export function getRegionKey(country: Country, name: string): string {
-  const normalizedName = normalizeName(name);
-  return keysByAlias.get(`${country}:${normalizedName}`) ?? normalizedName;
+  const normalisedName = normaliseName(name);
+  return keysByAlias.get(`${country}:${normalisedName}`) ?? normalisedName;
 }
 
 /** The standard regions and `hostRegions`, sorted, with one spelling of each. */

@@ -101,16 +101,3 @@ export function insertEntriesOpenAlert(
     alert,
   );
 }
-
-export function listFollowerIds(
-  database: Database,
-  competitionId: string,
-): string[] {
-  return database
-    .all<{ userId: string }>(
-      `SELECT userId FROM favourites
-       WHERE competitionId = :competitionId AND targetType = 'competition'`,
-      { competitionId },
-    )
-    .map((row) => row.userId);
-}

@@ -15,20 +15,20 @@ export async function hashNewPassword(password: string): Promise<string> {
       "password is in the list of common passwords",
     );
   }
-  return hash(normalizePassword(password), ARGON2_OPTIONS);
+  return hash(normalisePassword(password), ARGON2_OPTIONS);
 }
 
 export async function verifyPassword(
   passwordHash: string | null,
   password: string,
 ): Promise<boolean> {
-  if (passwordHash) return verify(passwordHash, normalizePassword(password));
+  if (passwordHash) return verify(passwordHash, normalisePassword(password));
   // Equal work on both paths keeps the response time from revealing which accounts exist.
-  await hash(normalizePassword(password), ARGON2_OPTIONS);
+  await hash(normalisePassword(password), ARGON2_OPTIONS);
   return false;
 }
 
 /** Keyboards differ in whether they type `ā` as one code point or two. */
-function normalizePassword(password: string): string {
+function normalisePassword(password: string): string {
   return password.normalize("NFKC");
 }

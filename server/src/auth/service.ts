@@ -1,4 +1,5 @@
 import { getInstant } from "../clock.ts";
+import { MINUTES_PER_DAY } from "../common/time.ts";
 import type { Context } from "../context.ts";
 import { createId } from "../database/id.ts";
 import { createToken, hashToken } from "../database/tokens.ts";
@@ -18,7 +19,6 @@ import {
 } from "./repository.ts";
 import type { Session, User, UserChanges } from "./schemas.ts";
 
-const MINUTES_PER_DAY = 24 * 60;
 /** Months can pass between a family's competitions. */
 const SESSION_IDLE_TIMEOUT_MINUTES = 180 * MINUTES_PER_DAY;
 const SESSION_LIFETIME_MINUTES = 365 * MINUTES_PER_DAY;

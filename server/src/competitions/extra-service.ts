@@ -1,7 +1,7 @@
+import { deleteUnlessReferenced } from "../common/foreign-keys.ts";
 import type { Context } from "../context.ts";
 import { createId } from "../database/id.ts";
 import { assertWithinLimit, requireFound } from "../http/errors.ts";
-import { deleteUnlessReferenced } from "./constraints.ts";
 import { deleteExtraRow, findExtra, upsertExtra } from "./extra-repository.ts";
 import { findCompetition } from "./repository.ts";
 import type { Extra, ExtraInput } from "./schemas.ts";

@@ -1,13 +1,10 @@
 import { getInstant } from "../clock.ts";
+import { assertNoIssues, type FieldIssue } from "../common/field-issues.ts";
+import { deleteUnlessReferenced } from "../common/foreign-keys.ts";
 import type { Context } from "../context.ts";
 import { createId } from "../database/id.ts";
 import { ApiError } from "../http/errors.ts";
 import { createPage, type Page, type PageQuery } from "../http/pagination.ts";
-import {
-  assertNoIssues,
-  deleteUnlessReferenced,
-  type FieldIssue,
-} from "./constraints.ts";
 import {
   deleteCompetitionRow,
   hasOrders,
@@ -107,7 +104,7 @@ export function deleteCompetition(
   });
 }
 
-/** An entry carries fields of its competition and section, so a change to either reloads it. */
+/** An entry depends on its competition, section and schedule, so a change to them reloads it. */
 export function invalidateEntrants(
   context: Context,
   competitionId: string,

@@ -1,11 +1,8 @@
+import { assertNoIssues, type FieldIssue } from "../common/field-issues.ts";
+import { deleteUnlessReferenced } from "../common/foreign-keys.ts";
 import type { Context } from "../context.ts";
 import { createId } from "../database/id.ts";
 import { ApiError, assertWithinLimit, requireFound } from "../http/errors.ts";
-import {
-  assertNoIssues,
-  deleteUnlessReferenced,
-  type FieldIssue,
-} from "./constraints.ts";
 import { invalidateEntrants } from "./host-service.ts";
 import { findCompetition } from "./repository.ts";
 import type { Question, Section, SectionInput } from "./schemas.ts";

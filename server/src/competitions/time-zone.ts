@@ -1,7 +1,6 @@
 import { fromZonedTime } from "date-fns-tz";
+import { getEndOfDay, getStartOfDay } from "../common/time.ts";
 import type { Country } from "../http/fields.ts";
-
-const DAY_MILLISECONDS = 24 * 60 * 60_000;
 
 export function normaliseTimeZone(timeZone: string): string {
   return new Intl.DateTimeFormat("en", { timeZone }).resolvedOptions().timeZone;
@@ -28,15 +27,9 @@ export function deriveVenueTimeFields(dates: VenueDates): {
   endsAt: string;
   timeZoneLabel: string;
 } {
-  const dayAfterEnd = new Date(Date.parse(dates.endDate) + DAY_MILLISECONDS)
-    .toISOString()
-    .slice(0, 10);
   return {
-    startsAt: fromZonedTime(
-      `${dates.startDate}T00:00`,
-      dates.timeZone,
-    ).toISOString(),
-    endsAt: fromZonedTime(`${dayAfterEnd}T00:00`, dates.timeZone).toISOString(),
+    startsAt: getStartOfDay(dates.startDate, dates.timeZone),
+    endsAt: getEndOfDay(dates.endDate, dates.timeZone),
     timeZoneLabel: formatTimeZoneLabel(dates),
   };
 }

@@ -1,4 +1,5 @@
 import { getInstant } from "../clock.ts";
+import { joinNames } from "../common/text.ts";
 import { getSection, getSectionAvailability } from "../competitions/service.ts";
 import type { Context } from "../context.ts";
 import { createId } from "../database/id.ts";
@@ -60,7 +61,7 @@ function inviteEntry(context: Context, entry: Entry): void {
     status: "invited",
     withdrawalReason: null,
   });
-  const names = entry.profiles.map(({ name }) => name).join(", ");
+  const names = joinNames(entry.profiles);
   notifyUser(context, {
     userId: entry.userId,
     type: "waitlist_invite",

@@ -46,3 +46,27 @@ export function deleteFavourite(
 export function deleteUserFavourites(database: Database, userId: string): void {
   database.run("DELETE FROM favourites WHERE userId = :userId", { userId });
 }
+
+export function listFollowerIds(
+  database: Database,
+  target: Favourite,
+): string[] {
+  return database
+    .all<{ userId: string }>(
+      `SELECT userId FROM favourites
+       WHERE competitionId = :competitionId AND targetType = :targetType AND targetId = :targetId`,
+      target,
+    )
+    .map((row) => row.userId);
+}
+
+export function listCompetitionFollowerIds(
+  database: Database,
+  competitionId: string,
+): string[] {
+  return listFollowerIds(database, {
+    competitionId,
+    targetType: "competition",
+    targetId: competitionId,
+  });
+}

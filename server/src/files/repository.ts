@@ -1,4 +1,4 @@
-import Sqlite from "better-sqlite3";
+import { isForeignKeyError } from "../common/foreign-keys.ts";
 import type { Database } from "../database/database.ts";
 import type { FileOwner, FilePurpose, StoredFile } from "./schemas.ts";
 
@@ -94,10 +94,7 @@ export function deleteUnreferencedFile(
     database.run("DELETE FROM files WHERE id = :id", { id });
     return true;
   } catch (error) {
-    const isReferenced =
-      error instanceof Sqlite.SqliteError &&
-      error.code === "SQLITE_CONSTRAINT_FOREIGNKEY";
-    if (isReferenced) return false;
+    if (isForeignKeyError(error)) return false;
     throw error;
   }
 }

@@ -1,7 +1,7 @@
 export const IDENTITY_PROVIDERS = ["apple", "google", "facebook"] as const;
 export type IdentityProvider = (typeof IDENTITY_PROVIDERS)[number];
 
-export interface IdentityClaims {
+interface IdentityClaims {
   /** The provider's stable id for the person. */
   subject: string;
   name: string | null;

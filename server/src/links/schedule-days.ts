@@ -1,10 +1,11 @@
 import { LRUCache } from "lru-cache";
+import { groupBy } from "../common/group-by.ts";
+import { joinParts } from "../common/text.ts";
 import type { Competition } from "../competitions/schemas.ts";
 import type { Context } from "../context.ts";
 import { formatVenueTime } from "../http/format.ts";
 import { renderTemplate } from "../http/templates.ts";
-import { groupBy } from "../schedule/group-by.ts";
-import { getPublicLabel, joinParts } from "../schedule/labels.ts";
+import { getPublicLabel } from "../schedule/labels.ts";
 import type { ScheduleItem } from "../schedule/schemas.ts";
 import {
   getPublishedRevision,

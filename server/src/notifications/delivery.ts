@@ -1,4 +1,5 @@
 import { getInstant } from "../clock.ts";
+import { joinParts } from "../common/text.ts";
 import { getShareUrl } from "../competitions/service.ts";
 import type { Context } from "../context.ts";
 import { createId } from "../database/id.ts";
@@ -93,7 +94,7 @@ function buildMail(
   const { subject, attachment, lifetimeMinutes, ...content } = mail;
   const competitionName = findCompetitionName(context.database, competitionId);
   return {
-    subject: subject ?? [title, competitionName].filter(Boolean).join(" · "),
+    subject: subject ?? joinParts([title, competitionName]),
     attachment,
     lifetimeMinutes,
     content: {

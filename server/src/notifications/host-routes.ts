@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { idempotencyHeadersSchema } from "../common/idempotency-header.ts";
 import { createListSchema, idParamsSchema } from "../http/fields.ts";
 import { defineRoute, type Route } from "../http/route.ts";
 import { getHostMessages, sendHostMessage } from "./host-messages.ts";
@@ -12,9 +12,7 @@ export const routes: Route[] = [
     path: "/host/competitions/:id/messages",
     security: "hostKey",
     params: idParamsSchema,
-    headers: z.object({
-      "idempotency-key": z.string().min(1).max(200).optional(),
-    }),
+    headers: idempotencyHeadersSchema,
     body: hostMessageInputSchema,
     status: 201,
     response: hostMessageSchema,

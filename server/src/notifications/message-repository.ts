@@ -19,7 +19,7 @@ const SELECT_MESSAGES = `
   LEFT JOIN hosts ON hosts.id = competitions.hostId
   WHERE userId = :userId AND deletedAt IS NULL`;
 
-export interface NewMessage extends Omit<
+interface NewMessage extends Omit<
   Message,
   "competitionName" | "hostName" | "read" | "mailFailure"
 > {
@@ -30,7 +30,7 @@ export interface NewMessage extends Omit<
   unsubscribeTokenHash: string | null;
 }
 
-export interface UnsubscribeSubject {
+interface UnsubscribeSubject {
   userId: string;
   type: NotificationType;
 }

@@ -93,7 +93,7 @@ test("DELETE /messages/:id removes the message from the list and the count", asy
   expect(await readInbox(user)).toEqual({ items: [], unreadCount: 0 });
 });
 
-test("POST /messages/:id/restoration returns the message to its index", async () => {
+test("POST /messages/:id/restoration lists the message in its original order", async () => {
   const { server, user, ids } = await arrangeInbox(["First", "Second"]);
   await user.client.delete(`/messages/${ids[0]}`);
 

@@ -1,3 +1,4 @@
+import { idempotencyHeadersSchema } from "../common/idempotency-header.ts";
 import { entrySchema } from "../entries/schemas.ts";
 import { createListSchema, idParamsSchema } from "../http/fields.ts";
 import { pageQuerySchema } from "../http/pagination.ts";
@@ -18,7 +19,7 @@ import {
   recordTransfer,
 } from "./host-service.ts";
 import { describeRequest } from "./idempotency.ts";
-import { idempotencyHeadersSchema, orderStateSchema } from "./schemas.ts";
+import { orderStateSchema } from "./schemas.ts";
 
 export const routes: Route[] = [
   ...codeHostRoutes,

@@ -1,4 +1,5 @@
 import { getInstant } from "../clock.ts";
+import { joinNames } from "../common/text.ts";
 import {
   getHostCompetition,
   getPublishedCompetition,
@@ -13,7 +14,6 @@ import { formatMoney } from "../http/format.ts";
 import { createPage, type Page } from "../http/pagination.ts";
 import { notifyUser } from "../notifications/service.ts";
 import { voidTickets } from "../tickets/service.ts";
-import { joinNames } from "./checkout/entry-lines.ts";
 import type { HostOrder, RefundInput, TransferInput } from "./host-schemas.ts";
 import {
   findEarlierResultId,

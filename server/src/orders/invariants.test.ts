@@ -47,7 +47,7 @@ const stepArbitrary = fc.record({
 type Step =
   typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-async function arrangeWorld() {
+async function arrangeScenario() {
   const { server, host, addSections, addCode, addExtra } =
     await arrangeCompetition({
       competition: {
@@ -71,13 +71,13 @@ async function arrangeWorld() {
 
 /** Returns the response, or nothing when the step has no record to act on. */
 async function runStep(
-  world: Awaited<ReturnType<typeof arrangeWorld>>,
+  scenario: Awaited<ReturnType<typeof arrangeScenario>>,
   step: Step,
 ) {
-  const { server, host, redirectedOrders } = world;
-  const entrant = world.entrants[step.entrantIndex]!;
+  const { server, host, redirectedOrders } = scenario;
+  const entrant = scenario.entrants[step.entrantIndex]!;
   const { client } = entrant;
-  const sections = step.sectionIndexes.map((index) => world.sections[index]);
+  const sections = step.sectionIndexes.map((index) => scenario.sections[index]);
   const choose = <Item>(items: Item[]) => items[step.choice % items.length];
   const codes = choose([[], ["STUDIO10"]]);
 
@@ -180,13 +180,13 @@ test("random orders, payments, withdrawals, invites and clock jumps break no rul
 
   await fc.assert(
     fc.asyncProperty(fc.noBias(stepsArbitrary), async (steps) => {
-      const world = await arrangeWorld();
+      const scenario = await arrangeScenario();
       for (const step of steps) {
-        const response = await runStep(world, step);
+        const response = await runStep(scenario, step);
         expect(response?.status ?? 200).toBeLessThan(500);
-        expect(listOrderViolations(world.server)).toEqual([]);
+        expect(listOrderViolations(scenario.server)).toEqual([]);
       }
-      await world.server.stop();
+      await scenario.server.stop();
     }),
     { seed: 20270709, numRuns: 8, endOnFailure: true },
   );

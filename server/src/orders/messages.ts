@@ -1,3 +1,4 @@
+import { joinParts } from "../common/text.ts";
 import { getPublishedCompetition } from "../competitions/service.ts";
 import type { Context } from "../context.ts";
 import { createId } from "../database/id.ts";
@@ -36,9 +37,10 @@ export function mailConfirmation(context: Context, order: OrderRecord): void {
       paragraphs: [`${nextStep} Your receipt is under Payments.`],
       facts: [
         ...order.lines.map(({ description, detail, qty, amountMinor }) => ({
-          label: [qty > 1 ? `${description} × ${qty}` : description, detail]
-            .filter(Boolean)
-            .join(" · "),
+          label: joinParts([
+            qty > 1 ? `${description} × ${qty}` : description,
+            detail,
+          ]),
           value: formatMoney(amountMinor, order.currency),
         })),
         {

@@ -14,7 +14,7 @@ const TAX_LABELS: Record<Country, string> = {
 const SIMPLIFIED_VAT_INVOICE_LIMIT_MINOR = 25_000;
 
 export type Price = Pick<Quote, "lines" | "totalMinor">;
-export type Tax = Pick<Quote, "taxLabel" | "taxRatePercent">;
+type Tax = Pick<Quote, "taxLabel" | "taxRatePercent">;
 
 export function createLine(
   fields: Pick<OrderLine, "kind" | "description" | "unitPriceMinor"> &

@@ -1,3 +1,4 @@
+import { idempotencyHeadersSchema } from "../common/idempotency-header.ts";
 import { entrySchema } from "../entries/schemas.ts";
 import { createListSchema, idParamsSchema } from "../http/fields.ts";
 import { defineRoute, type Route } from "../http/route.ts";
@@ -8,7 +9,6 @@ import { describeRequest } from "./idempotency.ts";
 import { refreshOrder } from "./payment/reconciliation.ts";
 import { payOrder } from "./payment/service.ts";
 import {
-  idempotencyHeadersSchema,
   orderSchema,
   orderSummarySchema,
   paymentInputSchema,

@@ -17,10 +17,6 @@ import {
 import { MAX_TICKETS_PER_TYPE_AND_ORDER } from "../tickets/schemas.ts";
 import { appliedCodeSchema, codeListSchema } from "./codes/schemas.ts";
 
-export const idempotencyHeadersSchema = z.object({
-  "idempotency-key": z.string().min(1).max(200).optional(),
-});
-
 export const orderInputSchema = z.object({
   competitionId: idSchema,
   entries: z.array(entryInputSchema).min(1).max(MAX_ENTRIES_PER_ORDER),

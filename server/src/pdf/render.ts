@@ -49,7 +49,10 @@ function* layOutGroups(
   yield group;
 }
 
-async function paginate(canvas: Canvas, content: PdfContent): Promise<Box[][]> {
+async function paginateContent(
+  canvas: Canvas,
+  content: PdfContent,
+): Promise<Box[][]> {
   const pageHeight =
     canvas.document.page.height - HEADER_HEIGHT - FOOTER_HEIGHT;
   const pages: Box[][] = [];
@@ -81,7 +84,7 @@ export async function renderPdf(content: PdfContent): Promise<Buffer> {
     },
   });
   const canvas = { document, width: document.page.width - 2 * PAGE_MARGIN };
-  const pages = await paginate(canvas, content);
+  const pages = await paginateContent(canvas, content);
   for (const [pageIndex, boxes] of pages.entries()) {
     if (pageIndex > 0) document.addPage();
     drawHeader(canvas, content, pageIndex);

@@ -1,5 +1,6 @@
 import type { Request, Response } from "express";
 import { getInstant } from "../clock.ts";
+import { normaliseTypedCode } from "../common/text.ts";
 import type { Context } from "../context.ts";
 import { createReadableCode, hashToken } from "../database/tokens.ts";
 import type { Entry } from "../entries/schemas.ts";
@@ -96,7 +97,7 @@ function createUnusedCode(context: Context): string {
 }
 
 function getPairing(context: Context, typedCode: string): PairingRow {
-  const code = typedCode.replace(/[\s-]/g, "").toUpperCase();
+  const code = normaliseTypedCode(typedCode);
   const pairing = findPairing(context.database, hashToken(code));
   if (!pairing || pairing.expiresAt <= getInstant(context.clock)) {
     throw new ApiError(

@@ -18,7 +18,7 @@ const MAX_PROFILES_PER_ACCOUNT = 1000;
 /** The largest UTC offset, so that a birth date of today is valid in every time zone. */
 const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
-export function getProfile(
+function getProfile(
   context: Context,
   userId: string,
   profileId: string,

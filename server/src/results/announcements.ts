@@ -1,3 +1,4 @@
+import { formatNames } from "../common/text.ts";
 import type { Context } from "../context.ts";
 import { createId } from "../database/id.ts";
 import { notifyUser, notifyUsers } from "../notifications/service.ts";
@@ -24,18 +25,12 @@ const WORDING = {
   },
 };
 
-const nameListFormat = new Intl.ListFormat("en-GB");
-
 interface Announcement {
   kind: keyof typeof WORDING;
   competitionId: string;
   entries: JudgedEntry[];
   /** Accounts to tell even if they own none of `entries`. */
   followerIds?: string[];
-}
-
-export function formatNames(names: string[]): string {
-  return nameListFormat.format(names);
 }
 
 /** Tells open apps to refetch. The event holds ids only, because anyone can join the room. */

@@ -35,9 +35,9 @@ const FROM_RELEASED_RESULTS = `${FROM_ENTRIES}
 
 /** Counts the section's confirmed entries that were not scratched. */
 const COMPETITOR_COUNT = `
-  (SELECT count(*) FROM entries AS rivals
-   WHERE rivals.sectionId = entries.sectionId AND rivals.status IN ('paid', 'unpaid')
-     AND NOT EXISTS (SELECT 1 FROM schedule_items WHERE schedule_items.entryId = rivals.id
+  (SELECT count(*) FROM entries AS section_entries
+   WHERE section_entries.sectionId = entries.sectionId AND section_entries.status IN ('paid', 'unpaid')
+     AND NOT EXISTS (SELECT 1 FROM schedule_items WHERE schedule_items.entryId = section_entries.id
        AND kind = 'competitor' AND schedule_items.status = 'cancelled'
        AND competitions.scheduleStatus = 'published'))`;
 

@@ -11,7 +11,7 @@ import {
   findSectionReleaseTime,
   insertSectionRelease,
   listCompetitionEntries,
-  listFollowerIds,
+  listReleaseFollowerIds,
   listSectionEntries,
   type JudgedEntry,
 } from "./repository.ts";
@@ -35,7 +35,10 @@ function announceRelease(
     kind: "release",
     competitionId,
     entries: entries.filter(({ hasResult }) => hasResult === 1),
-    followerIds: [...entrantIds, ...listFollowerIds(context.database, scope)],
+    followerIds: [
+      ...entrantIds,
+      ...listReleaseFollowerIds(context.database, scope),
+    ],
   });
 }
 

@@ -1,13 +1,13 @@
 import type { Response } from "express";
+import { formatNames, joinParts } from "../common/text.ts";
+import { formatFullDateRange } from "../competitions/date-range.ts";
 import { getPublishedCompetition } from "../competitions/service.ts";
 import type { Context } from "../context.ts";
 import { sendFile } from "../files/download.ts";
 import { getFile } from "../files/service.ts";
 import { ApiError } from "../http/errors.ts";
-import { formatDate } from "../http/format.ts";
 import type { PdfBlock, PdfFact } from "../pdf/content.ts";
 import { getPageSize, renderPdf, sendPdf } from "../pdf/render.ts";
-import { formatNames } from "./announcements.ts";
 import type { Result } from "./schemas.ts";
 import type { JudgedPerformance } from "./service.ts";
 
@@ -34,7 +34,7 @@ function describePlacing(result: Result, competitorCount: number): PdfBlock[] {
       kind: "highlight",
       label: "Placing",
       value: `${placing}${suffix} ${isTied ? "equal" : "place"}`,
-      detail: details.filter(Boolean).join(" · "),
+      detail: joinParts(details),
     },
   ];
 }
@@ -79,16 +79,14 @@ function renderReport(
     { label: "Performed by", value: formatNames(performance.profileNames) },
     {
       label: "Section",
-      value: [sectionNumber, sectionName].filter(Boolean).join(" · "),
+      value: joinParts([sectionNumber, sectionName]),
     },
     { label: "Title", value: performance.title ?? "" },
     { label: "Competitor number", value: performance.competitorNumber ?? "" },
     { label: "Venue", value: competition.venueName },
     {
       label: "When",
-      value: [...new Set([competition.startDate, competition.endDate])]
-        .map(formatDate)
-        .join(" to\n"),
+      value: formatFullDateRange(competition),
     },
   ];
   const hasGeneralFeedback = result.feedbackText ?? result.audioFileId;

@@ -146,7 +146,7 @@ export function insertSectionRelease(
 }
 
 /** The accounts that have favourited the competition or one of `sectionIds`. */
-export function listFollowerIds(
+export function listReleaseFollowerIds(
   database: Database,
   filter: {
     competitionId: string;

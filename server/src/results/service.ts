@@ -1,3 +1,4 @@
+import { groupBy } from "../common/group-by.ts";
 import { getSections } from "../competitions/service.ts";
 import type { Context } from "../context.ts";
 import { deleteFile, getFile } from "../files/service.ts";
@@ -18,12 +19,7 @@ import {
   listUserRecords,
   saveRecord,
 } from "./repository.ts";
-import type {
-  Placing,
-  Result,
-  ResultSummary,
-  SectionPlacings,
-} from "./schemas.ts";
+import type { Result, ResultSummary, SectionPlacings } from "./schemas.ts";
 
 export interface JudgedPerformance extends Performance {
   result: Result | null;
@@ -94,12 +90,10 @@ export function getPublicPlacings(
   context: Context,
   competitionId: string,
 ): SectionPlacings[] {
-  const placingsBySectionId = new Map<string, Placing[]>();
-  for (const placing of listReleasedPlacings(context.database, competitionId)) {
-    const placings = placingsBySectionId.get(placing.sectionId) ?? [];
-    placings.push(placing);
-    placingsBySectionId.set(placing.sectionId, placings);
-  }
+  const placingsBySectionId = groupBy(
+    listReleasedPlacings(context.database, competitionId),
+    (placing) => placing.sectionId,
+  );
   return getSections(context, competitionId)
     .map(({ id, sectionNumber, name }) => ({
       sectionId: id,

@@ -1,7 +1,4 @@
-import {
-  assertNoIssues,
-  type FieldIssue,
-} from "../competitions/constraints.ts";
+import { assertNoIssues, type FieldIssue } from "../common/field-issues.ts";
 import type { Context } from "../context.ts";
 import { getOwnedFile } from "../files/service.ts";
 import { ApiError } from "../http/errors.ts";

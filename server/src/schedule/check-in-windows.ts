@@ -1,8 +1,7 @@
-import { fromZonedTime } from "date-fns-tz";
+import { groupBy } from "../common/group-by.ts";
+import { addCalendarDays, addSeconds, getEndOfDay } from "../common/time.ts";
 import type { OwnItem } from "./entrant-repository.ts";
-import { groupBy } from "./group-by.ts";
 import type { CheckInWindow, ScheduleRecord } from "./schemas.ts";
-import { addCalendarDays, addSeconds } from "./time.ts";
 
 const CHECK_IN_LEAD_SECONDS = 2 * 60 * 60;
 
@@ -15,11 +14,9 @@ type Period = Omit<CheckInWindow, "entryId">;
 const dayEnds = new Map<string, string>();
 
 /** Kept per day and zone, because a delay asks for the same one hundreds of times. */
-function getDayEnd(eventDay: string, timeZone: string): string {
+function getCachedEndOfDay(eventDay: string, timeZone: string): string {
   const key = eventDay + timeZone;
-  const dayEnd =
-    dayEnds.get(key) ??
-    fromZonedTime(addCalendarDays(eventDay, 1), timeZone).toISOString();
+  const dayEnd = dayEnds.get(key) ?? getEndOfDay(eventDay, timeZone);
   dayEnds.set(key, dayEnd);
   return dayEnd;
 }
@@ -37,9 +34,12 @@ function getLatest(instants: string[]): string {
  * start, and outlasts midnight when the item does.
  */
 export function getItemPeriod(item: TimedItem, timeZone: string): Period {
-  const dayEnd = getDayEnd(item.eventDay, timeZone);
+  const dayEnd = getCachedEndOfDay(item.eventDay, timeZone);
   // An originalStart on a day that the item has left must not open check-in days ahead.
-  const dayStart = getDayEnd(addCalendarDays(item.eventDay, -1), timeZone);
+  const dayStart = getCachedEndOfDay(
+    addCalendarDays(item.eventDay, -1),
+    timeZone,
+  );
   const start =
     item.originalStart < dayStart
       ? item.currentStart

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import { getInstant } from "../clock.ts";
+import { MINUTES_PER_DAY } from "../common/time.ts";
 import { getHostCompetition } from "../competitions/service.ts";
 import type { Context } from "../context.ts";
 import { getEntry, markEntriesCheckedIn } from "../entries/service.ts";
@@ -18,8 +19,6 @@ import type {
   HostCheckIn,
   ScheduleChange,
 } from "./schemas.ts";
-
-const MINUTES_PER_DAY = 24 * 60;
 
 /** The user's windows that are open or still to come, in every competition. */
 export function getCheckInWindows(

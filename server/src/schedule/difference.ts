@@ -1,7 +1,4 @@
-import {
-  assertNoIssues,
-  type FieldIssue,
-} from "../competitions/constraints.ts";
+import { assertNoIssues, type FieldIssue } from "../common/field-issues.ts";
 import type { Competition } from "../competitions/schemas.ts";
 import { createId } from "../database/id.ts";
 import { matchStoredRecords } from "./matching.ts";

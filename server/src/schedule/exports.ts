@@ -2,19 +2,20 @@ import { setImmediate } from "node:timers/promises";
 import ical, { ICalEventStatus } from "ical-generator";
 import { LRUCache } from "lru-cache";
 import { getInstant } from "../clock.ts";
+import { joinParts } from "../common/text.ts";
+import { addSeconds } from "../common/time.ts";
 import type { Competition } from "../competitions/schemas.ts";
 import { getPublishedCompetition } from "../competitions/service.ts";
 import type { Context } from "../context.ts";
 import { renderPdf } from "../pdf/render.ts";
 import { listUserItems } from "./entrant-repository.ts";
-import { getOwnLabel, getSectionLabel, joinParts } from "./labels.ts";
+import { getOwnLabel, getSectionLabel } from "./labels.ts";
 import {
   buildFullScheduleContent,
   buildOwnScheduleContent,
 } from "./pdf-content.ts";
 import { listPublicItems } from "./repository.ts";
 import { getPublishedRevision } from "./service.ts";
-import { addSeconds } from "./time.ts";
 
 const DEFAULT_EVENT_SECONDS = 5 * 60;
 

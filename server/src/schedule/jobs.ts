@@ -1,4 +1,5 @@
 import { getInstant } from "../clock.ts";
+import { MINUTES_PER_DAY } from "../common/time.ts";
 import type { Context, Job } from "../context.ts";
 import { reportMoves } from "./move-notices.ts";
 import { sendOnStageReminders } from "./notices.ts";
@@ -8,8 +9,6 @@ import {
   listRunningRevisions,
 } from "./repository.ts";
 import { emitInvalidation } from "./service.ts";
-
-const MINUTES_PER_DAY = 24 * 60;
 
 /** Covers the changes that reach a schedule through triggers, such as a new public name. */
 function announceRevisions(context: Context): void {

@@ -1,9 +1,6 @@
+import { joinNames, joinParts } from "../common/text.ts";
 import type { OwnItem } from "./entrant-repository.ts";
 import type { ScheduleItem } from "./schemas.ts";
-
-export function joinParts(parts: (string | false | null)[]): string {
-  return parts.filter(Boolean).join(" · ");
-}
 
 export function getSectionLabel({
   sectionNumber,
@@ -14,8 +11,7 @@ export function getSectionLabel({
 
 /** What anyone may read: public names, or else the item's title or section. */
 export function getPublicLabel(item: ScheduleItem): string {
-  const names = item.competitors.map((competitor) => competitor.name);
-  return names.join(", ") || (item.title ?? getSectionLabel(item));
+  return joinNames(item.competitors) || (item.title ?? getSectionLabel(item));
 }
 
 /** For the entry's owner only: it holds full names. */

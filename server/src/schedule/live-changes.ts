@@ -1,4 +1,4 @@
-import { assertNoIssues } from "../competitions/constraints.ts";
+import { assertNoIssues } from "../common/field-issues.ts";
 import type { Competition } from "../competitions/schemas.ts";
 import { getHostCompetition } from "../competitions/service.ts";
 import type { Context } from "../context.ts";

@@ -1,6 +1,6 @@
+import { groupBy } from "../common/group-by.ts";
 import { getVenueDate } from "../http/format.ts";
 import type { ScheduleItemInput, ScheduleRecord } from "./schemas.ts";
-import { groupBy } from "./group-by.ts";
 
 type Item = ScheduleItemInput | ScheduleRecord;
 

@@ -1,5 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import { getInstant } from "../clock.ts";
+import { groupBy } from "../common/group-by.ts";
+import { getMinutesBetween } from "../common/time.ts";
 import type { Context } from "../context.ts";
 import {
   formatVenueDateTime,
@@ -8,7 +10,6 @@ import {
 } from "../http/format.ts";
 import { notifyUser } from "../notifications/service.ts";
 import { listItemParticipants, type OwnItem } from "./entrant-repository.ts";
-import { groupBy } from "./group-by.ts";
 import { getOwnLabel } from "./labels.ts";
 import {
   clearUnreportedMoves,
@@ -17,7 +18,6 @@ import {
   listMoveReports,
   saveMoveReport,
 } from "./notice-repository.ts";
-import { getMinutesBetween } from "./time.ts";
 
 const MIN_REPORTED_MOVE_MINUTES = 10;
 const MIN_REPORT_INTERVAL_MINUTES = 15;

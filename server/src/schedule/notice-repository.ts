@@ -9,19 +9,6 @@ interface MoveReport {
   reportedAt: string;
 }
 
-export function listFollowerIds(
-  database: Database,
-  target: { competitionId: string; targetType: string; targetId: string },
-): string[] {
-  return database
-    .all<{ userId: string }>(
-      `SELECT userId FROM favourites
-       WHERE competitionId = :competitionId AND targetType = :targetType AND targetId = :targetId`,
-      target,
-    )
-    .map((row) => row.userId);
-}
-
 /** Whether `item` opens its section that day: the heading, or without one the first competitor. */
 export function isSectionStart(
   database: Database,

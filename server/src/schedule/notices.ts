@@ -1,20 +1,22 @@
 import { getInstant } from "../clock.ts";
+import { groupBy } from "../common/group-by.ts";
+import { joinParts } from "../common/text.ts";
+import { getMinutesBetween } from "../common/time.ts";
 import type { Competition } from "../competitions/schemas.ts";
 import { getPublishedCompetition } from "../competitions/service.ts";
 import type { Context } from "../context.ts";
+import {
+  listCompetitionFollowerIds,
+  listFollowerIds,
+} from "../favourites/repository.ts";
+import type { FavouriteTarget } from "../favourites/schemas.ts";
 import { formatVenueTime } from "../http/format.ts";
 import { notifyUsers } from "../notifications/service.ts";
 import { listEntrantIds, listItemParticipants } from "./entrant-repository.ts";
-import { groupBy } from "./group-by.ts";
-import { getPublicLabel, getSectionLabel, joinParts } from "./labels.ts";
-import {
-  filterUsersDueReminder,
-  isSectionStart,
-  listFollowerIds,
-} from "./notice-repository.ts";
+import { getPublicLabel, getSectionLabel } from "./labels.ts";
+import { filterUsersDueReminder, isSectionStart } from "./notice-repository.ts";
 import { listPendingItems } from "./repository.ts";
 import type { ScheduleItem } from "./schemas.ts";
-import { getMinutesBetween } from "./time.ts";
 
 const MAX_REMINDER_LEAD_MINUTES = 20;
 /** A reminder repeats once for each slip of this size, and not for each minute that a stage drifts. */
@@ -25,11 +27,10 @@ export function notifyOfPublication(
   { id: competitionId }: Competition,
 ): void {
   const entrantIds = listEntrantIds(context.database, competitionId);
-  const followerIds = listFollowerIds(context.database, {
+  const followerIds = listCompetitionFollowerIds(
+    context.database,
     competitionId,
-    targetType: "competition",
-    targetId: competitionId,
-  });
+  );
   notifyUsers(context, {
     userIds: [...new Set([...entrantIds, ...followerIds])],
     type: "schedule_out",
@@ -65,7 +66,7 @@ export function sendOnStageReminders(context: Context): void {
 }
 
 function getFollowerIds(context: Context, item: ScheduleItem): string[] {
-  const targets = [];
+  const targets: FavouriteTarget[] = [];
   if (item.kind === "break") {
     targets.push({ targetType: "break", targetId: item.id });
   }

@@ -1,3 +1,5 @@
+import { groupBy } from "../common/group-by.ts";
+import { joinParts } from "../common/text.ts";
 import type { Competition } from "../competitions/schemas.ts";
 import {
   formatDate,
@@ -13,8 +15,7 @@ import type {
 } from "../pdf/content.ts";
 import { getPageSize } from "../pdf/render.ts";
 import type { OwnItem } from "./entrant-repository.ts";
-import { groupBy } from "./group-by.ts";
-import { getPublicLabel, getSectionLabel, joinParts } from "./labels.ts";
+import { getPublicLabel, getSectionLabel } from "./labels.ts";
 import type { ScheduleItem } from "./schemas.ts";
 
 const TIME_COLUMNS: PdfColumn[] = [

@@ -1,8 +1,9 @@
-import type { FieldIssue } from "../competitions/constraints.ts";
+import type { FieldIssue } from "../common/field-issues.ts";
+import { addCalendarDays } from "../common/time.ts";
 import type { Competition } from "../competitions/schemas.ts";
 import { getVenueDate } from "../http/format.ts";
+import { resolveEventDay } from "./event-day.ts";
 import type { ScheduleItemInput, ScheduleRecord } from "./schemas.ts";
-import { addCalendarDays, resolveEventDay } from "./time.ts";
 
 const MAX_REHEARSAL_LEAD_DAYS = 30;
 

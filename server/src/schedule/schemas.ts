@@ -99,7 +99,6 @@ const competitorSchema = z
     name: z.string().meta({ description: "The profile's publicName" }),
   })
   .meta({ id: "Competitor" });
-export type Competitor = z.infer<typeof competitorSchema>;
 
 /** Anyone can read this, so it must hold no private field. */
 export const scheduleItemSchema = z

@@ -1,3 +1,4 @@
+import { invalidateEntrants } from "../competitions/host-service.ts";
 import type { Competition } from "../competitions/schemas.ts";
 import {
   getHostCompetition,
@@ -10,7 +11,6 @@ import { ApiError, assertWithinLimit } from "../http/errors.ts";
 import type { SerializedJson } from "../http/response-cache.ts";
 import { invalidateCheckInWindows } from "./check-in.ts";
 import { calculateDifference, type References } from "./difference.ts";
-import { listEntrantIds } from "./entrant-repository.ts";
 import { deleteMoveReports } from "./notice-repository.ts";
 import { notifyOfPublication } from "./notices.ts";
 import {
@@ -169,12 +169,6 @@ export function emitInvalidation(
     competitionId,
     revision,
   });
-}
-
-function invalidateEntrants(context: Context, competitionId: string): void {
-  for (const userId of listEntrantIds(context.database, competitionId)) {
-    context.realtime.invalidateUser(userId, ["entries"]);
-  }
 }
 
 /** Schedule items hold no personal data: they show the profile and entry that they refer to. */

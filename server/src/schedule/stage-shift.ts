@@ -1,5 +1,5 @@
+import { addSeconds } from "../common/time.ts";
 import type { ScheduleRecord } from "./schemas.ts";
-import { addSeconds } from "./time.ts";
 
 /**
  * Returns the new start, by item id, of each item that moves when a stage is delayed or advanced

@@ -1,7 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import type { z } from "zod";
+import type { FieldIssue } from "../common/field-issues.ts";
 import type { Difference } from "../common/replacement.ts";
-import type { FieldIssue } from "../competitions/constraints.ts";
 import { ApiError } from "../http/errors.ts";
 import {
   createFileError,
@@ -12,7 +12,7 @@ import { RowReader } from "./row-reader.ts";
 import type { ImportReport, SheetRecord } from "./schemas.ts";
 import type { Table } from "./table.ts";
 
-const ROWS_PER_TURN = 1000;
+const ROWS_PER_BATCH = 1000;
 
 /** Maps a sheet onto the schema and the service of the JSON API, which hold every rule. */
 interface Importer<Item, Stored> {
@@ -72,11 +72,11 @@ export async function importTable<Item, Stored>(
     removeEmptyCells(importer.describeRecord(record));
   return {
     dryRun,
-    added: await mapInTurns(difference.added, describeRecord),
-    changed: await mapInTurns(difference.changed, ({ before, after }) =>
+    added: await mapInBatches(difference.added, describeRecord),
+    changed: await mapInBatches(difference.changed, ({ before, after }) =>
       describeChange(describeRecord(before), describeRecord(after)),
     ),
-    removed: await mapInTurns(difference.removed, describeRecord),
+    removed: await mapInBatches(difference.removed, describeRecord),
     unchangedCount: difference.unchangedCount,
     ignoredColumns: table.ignoredColumns,
     skippedRows,
@@ -97,7 +97,7 @@ async function readItems<Item>(
     issues: [],
   };
   for (const [index, row] of table.rows.entries()) {
-    if (index % ROWS_PER_TURN === 0) await setImmediate();
+    if (index % ROWS_PER_BATCH === 0) await setImmediate();
     const reader = new RowReader(table, row);
     const input = importer.readRow(reader);
     if (input === null) {
@@ -129,14 +129,14 @@ async function readItems<Item>(
 }
 
 /** Yields to the event loop, so that a large report does not stall other requests. */
-async function mapInTurns<Input, Output>(
+async function mapInBatches<Input, Output>(
   inputs: Input[],
   transform: (input: Input) => Output,
 ): Promise<Output[]> {
   const outputs: Output[] = [];
-  for (let start = 0; start < inputs.length; start += ROWS_PER_TURN) {
+  for (let start = 0; start < inputs.length; start += ROWS_PER_BATCH) {
     await setImmediate();
-    outputs.push(...inputs.slice(start, start + ROWS_PER_TURN).map(transform));
+    outputs.push(...inputs.slice(start, start + ROWS_PER_BATCH).map(transform));
   }
   return outputs;
 }

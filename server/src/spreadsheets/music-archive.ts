@@ -6,7 +6,7 @@ import type { Context } from "../context.ts";
 import { getFilePath } from "../files/storage.ts";
 import { getHostSchedule } from "../schedule/service.ts";
 import { writeCsv } from "./csv.ts";
-import { Directory, REFERENCE_COLUMNS } from "./directory.ts";
+import { ReferenceIndex, REFERENCE_COLUMNS } from "./reference-index.ts";
 import type { SheetEntry } from "./repository.ts";
 
 const UNSCHEDULED_DIRECTORY = "Not scheduled";
@@ -25,15 +25,15 @@ export function createMusicArchive(
   context: Context,
   competition: Competition,
 ): Readable {
-  const directory = new Directory(context, competition.id);
-  const tracks = listTracks(context, competition, directory);
+  const references = new ReferenceIndex(context, competition.id);
+  const tracks = listTracks(context, competition, references);
   const archive = new ZipFile();
   const output = archive.outputStream as Readable;
   let openFile: ReadStream | undefined;
   archive.on("error", (error) => output.destroy(error));
   output.on("close", () => openFile?.destroy());
 
-  archive.addBuffer(writeMissingList(tracks, directory), "Missing music.csv");
+  archive.addBuffer(writeMissingList(tracks, references), "Missing music.csv");
   for (const { entry, path } of tracks) {
     const { musicFileId, musicExtension, musicByteCount } = entry;
     if (musicFileId === null || musicByteCount === null) continue;
@@ -56,7 +56,7 @@ export function createMusicArchive(
 function listTracks(
   context: Context,
   competition: Competition,
-  directory: Directory,
+  references: ReferenceIndex,
 ): Track[] {
   const { items } = getHostSchedule(
     context,
@@ -68,11 +68,11 @@ function listTracks(
   const scheduled = performances
     .filter((item) => item.status !== "cancelled")
     .map((item) => ({
-      entry: directory.getEntry(item.entryId) as SheetEntry,
+      entry: references.getEntry(item.entryId) as SheetEntry,
       directoryName: toFileName(`${item.eventDay} ${item.stageName}`),
     }));
-  const unscheduled = directory.sections
-    .flatMap((section) => directory.getConfirmedEntries(section.id))
+  const unscheduled = references.sections
+    .flatMap((section) => references.getConfirmedEntries(section.id))
     .filter((entry) => !scheduledIds.has(entry.id))
     .map((entry) => ({ entry, directoryName: UNSCHEDULED_DIRECTORY }));
 
@@ -82,7 +82,7 @@ function listTracks(
   return slots.map(({ entry, directoryName }) => {
     const position = (trackCountByDirectory.get(directoryName) ?? 0) + 1;
     trackCountByDirectory.set(directoryName, position);
-    const section = directory.getSection(entry.sectionId);
+    const section = references.getSection(entry.sectionId);
     const nameParts = [
       String(position).padStart(digitCount, "0"),
       section?.sectionNumber
@@ -99,15 +99,15 @@ function listTracks(
   });
 }
 
-function writeMissingList(tracks: Track[], directory: Directory): Buffer {
+function writeMissingList(tracks: Track[], references: ReferenceIndex): Buffer {
   const records = tracks
     .filter(
       ({ entry }) =>
         entry.musicFileId === null &&
-        directory.getSection(entry.sectionId)?.requiresMusic,
+        references.getSection(entry.sectionId)?.requiresMusic,
     )
     .map(({ entry, path }) => ({
-      ...directory.writeEntry(entry.id),
+      ...references.writeEntry(entry.id),
       Email: entry.contactEmail,
       Track: path,
     }));

@@ -12,7 +12,7 @@ import {
   listGroupColumns,
   writeGroups,
 } from "./column-groups.ts";
-import { Directory, REFERENCE_COLUMNS } from "./directory.ts";
+import { ReferenceIndex, REFERENCE_COLUMNS } from "./reference-index.ts";
 import { importTable } from "./import.ts";
 import type { SheetLayout } from "./layout.ts";
 import { parseText, type CellParser, type RowReader } from "./row-reader.ts";
@@ -63,7 +63,7 @@ export async function importResults(
   dryRun: boolean,
 ): Promise<ImportReport> {
   const table = await readTable(content, LAYOUT);
-  const directory = new Directory(context, competition.id);
+  const references = new ReferenceIndex(context, competition.id);
   const resultsByEntry = getResultsByEntry(context, competition);
   const readJudgeScores = createGroupReader(
     table,
@@ -85,7 +85,7 @@ export async function importResults(
 
   /** A column that the sheet lacks keeps its stored value. */
   function readRow(row: RowReader): object {
-    const entryId = directory.readEntry(row)?.id;
+    const entryId = references.readEntry(row)?.id;
     const stored = resultsByEntry.get(entryId);
     return fillUndefined(
       {
@@ -116,7 +116,7 @@ export async function importResults(
       replaceItems: (input) =>
         replaceResults(context, competition.hostId, competition.id, input),
       describeRecord: (result) => ({
-        ...directory.writeEntry(result.entryId),
+        ...references.writeEntry(result.entryId),
         ...writeResult(result),
       }),
     },
@@ -129,12 +129,12 @@ export function exportResults(
   context: Context,
   competition: Competition,
 ): Sheet {
-  const directory = new Directory(context, competition.id);
+  const references = new ReferenceIndex(context, competition.id);
   const resultsByEntry = getResultsByEntry(context, competition);
   const results = [...resultsByEntry.values()];
   const entryIds = new Set([
-    ...directory.sections.flatMap(({ id }) =>
-      directory.getConfirmedEntries(id).map((entry) => entry.id),
+    ...references.sections.flatMap(({ id }) =>
+      references.getConfirmedEntries(id).map((entry) => entry.id),
     ),
     ...results.map((result) => result.entryId),
   ]);
@@ -154,7 +154,7 @@ export function exportResults(
     records: [...entryIds].map((entryId) => {
       const result = resultsByEntry.get(entryId);
       return {
-        ...directory.writeEntry(entryId),
+        ...references.writeEntry(entryId),
         ...(result && writeResult(result)),
       };
     }),

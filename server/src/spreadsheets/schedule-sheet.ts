@@ -7,7 +7,7 @@ import {
   type ScheduleRecord,
 } from "../schedule/schemas.ts";
 import { getHostSchedule, replaceSchedule } from "../schedule/service.ts";
-import { Directory, REFERENCE_COLUMNS } from "./directory.ts";
+import { ReferenceIndex, REFERENCE_COLUMNS } from "./reference-index.ts";
 import { importTable } from "./import.ts";
 import type { SheetLayout } from "./layout.ts";
 import { parseText, type RowReader } from "./row-reader.ts";
@@ -64,7 +64,7 @@ export async function importSchedule(
   dryRun: boolean,
 ): Promise<ImportReport> {
   const table = await readTable(content, LAYOUT);
-  const directory = new Directory(context, competition.id);
+  const references = new ReferenceIndex(context, competition.id);
   const parseDate = createDateParser(competition.country);
   const convertVenueTime = createVenueTimeConverter(competition.timeZone);
 
@@ -81,7 +81,7 @@ export async function importSchedule(
         return date && convertVenueTime(date, time);
       }),
       kind,
-      ...(kind && readSubject(row, kind, directory)),
+      ...(kind && readSubject(row, kind, references)),
       stageName: row.read(COLUMNS.stageName, parseText) ?? undefined,
       competitorNumber: row.read(COLUMNS.competitorNumber, parseText),
       durationSeconds: row.read(COLUMNS.durationSeconds, parseMinutes),
@@ -97,7 +97,7 @@ export async function importSchedule(
       replaceItems: (input) =>
         replaceSchedule(context, competition.hostId, competition.id, input),
       describeRecord: (record) => ({
-        ...writeItem(record, competition, directory),
+        ...writeItem(record, competition, references),
         [COLUMNS.date]: formatVenueDate(
           record.currentStart,
           competition.timeZone,
@@ -113,7 +113,7 @@ export function exportSchedule(
   context: Context,
   competition: Competition,
 ): Sheet {
-  const directory = new Directory(context, competition.id);
+  const references = new ReferenceIndex(context, competition.id);
   const { items } = getHostSchedule(
     context,
     competition.hostId,
@@ -122,21 +122,21 @@ export function exportSchedule(
   const scheduledIds = new Set(
     items.filter((item) => item.kind !== "rehearsal").map((item) => item.refId),
   );
-  const records = items.map((item) => writeItem(item, competition, directory));
-  for (const section of directory.sections) {
-    const entries = directory
+  const records = items.map((item) => writeItem(item, competition, references));
+  for (const section of references.sections) {
+    const entries = references
       .getConfirmedEntries(section.id)
       .filter((entry) => !scheduledIds.has(entry.id));
     if (entries.length > 0 && !scheduledIds.has(section.id))
       records.push({
         [COLUMNS.kind]: "section",
-        ...directory.writeSection(section.id),
+        ...references.writeSection(section.id),
       });
     for (const entry of entries) {
       records.push({
         [COLUMNS.kind]: "competitor",
         [COLUMNS.durationSeconds]: formatMinutes(section.timeLimitSeconds),
-        ...directory.writeEntry(entry.id),
+        ...references.writeEntry(entry.id),
       });
     }
   }
@@ -158,21 +158,21 @@ function inferKind(row: RowReader): Kind {
 function readSubject(
   row: RowReader,
   kind: Kind,
-  directory: Directory,
+  references: ReferenceIndex,
 ): { refId?: string; title?: string | null } {
   const subjectKind = kind === "rehearsal" ? inferKind(row) : kind;
   if (subjectKind === "competitor")
-    return { refId: directory.readEntry(row)?.id };
+    return { refId: references.readEntry(row)?.id };
   const title = row.read(COLUMNS.title, parseText);
   if (subjectKind === "section")
-    return { refId: directory.readSection(row)?.id, title };
+    return { refId: references.readSection(row)?.id, title };
   return { title };
 }
 
 function writeItem(
   item: ScheduleRecord,
   { timeZone }: Competition,
-  directory: Directory,
+  references: ReferenceIndex,
 ): SheetRecord {
   return {
     [COLUMNS.date]: getVenueDate(item.currentStart, timeZone),
@@ -180,9 +180,9 @@ function writeItem(
     [COLUMNS.stageName]: item.stageName,
     [COLUMNS.kind]: item.kind,
     [COLUMNS.durationSeconds]: formatMinutes(item.durationSeconds),
-    ...directory.writeSection(item.sectionId),
+    ...references.writeSection(item.sectionId),
     [COLUMNS.title]: item.title,
-    ...directory.writeEntry(item.entryId),
+    ...references.writeEntry(item.entryId),
     [COLUMNS.competitorNumber]: item.competitorNumber,
   };
 }

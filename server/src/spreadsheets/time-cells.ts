@@ -21,7 +21,7 @@ interface TimeOfDay {
 }
 
 /** A sheet repeats a few dates many times, and parsing one costs far more than a lookup. */
-function memoise<Value>(
+function memoiseFunction<Value>(
   calculate: (key: string) => Value,
 ): (key: string) => Value {
   const values = new Map<string, Value>();
@@ -38,7 +38,7 @@ export function createDateParser(country: Country): CellParser<string> {
   const patterns = [isMonthFirst ? "M d" : "d M", "d MMMM", "MMMM d"].flatMap(
     (dayAndMonth) => [`${dayAndMonth} yy`, `${dayAndMonth} yyyy`],
   );
-  return memoise((text) => {
+  return memoiseFunction((text) => {
     const words = normaliseDateText(text);
     const dateText = words.replace(WEEKDAY_PATTERN, "");
     const date = (/^\d{4}/.test(dateText) ? ["yyyy M d"] : patterns)
@@ -94,7 +94,7 @@ export function parseTime(text: string): TimeOfDay {
 export function createVenueTimeConverter(
   timeZone: string,
 ): (date: string, time: TimeOfDay) => string {
-  const getHourStart = memoise((localTime) => {
+  const getHourStart = memoiseFunction((localTime) => {
     const hourStart = fromZonedTime(localTime, timeZone).getTime();
     const matchingOffsets = [-1, 0, 1].filter((offsetHours) => {
       const instant = new Date(hourStart + offsetHours * HOUR_MILLISECONDS);

@@ -1,9 +1,9 @@
 import { getUser } from "../auth/service.ts";
+import { formatFullDateRange } from "../competitions/date-range.ts";
 import { getPublishedCompetition } from "../competitions/service.ts";
 import type { Context } from "../context.ts";
 import { getHost } from "../hosts/service.ts";
 import { ApiError } from "../http/errors.ts";
-import { formatDate } from "../http/format.ts";
 import type { PdfBlock, PdfContent } from "../pdf/content.ts";
 import { getPageSize } from "../pdf/render.ts";
 import { listIssuedTickets } from "./repository.ts";
@@ -26,7 +26,6 @@ export function buildTicketsPdf(
   const competition = getPublishedCompetition(context, competitionId);
   const host = getHost(context, competition.hostId);
   const user = getUser(context, userId);
-  const dates = [...new Set([competition.startDate, competition.endDate])];
 
   return {
     title: tickets.length === 1 ? "Ticket" : "Tickets",
@@ -43,7 +42,7 @@ export function buildTicketsPdf(
       {
         kind: "facts",
         facts: [
-          { label: "When", value: dates.map(formatDate).join(" to\n") },
+          { label: "When", value: formatFullDateRange(competition) },
           {
             label: "Where",
             value: `${competition.venueName}\n${competition.region}`,

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { normaliseTypedCode } from "../common/text.ts";
 import { competitionReferenceSchema } from "../entries/schemas.ts";
 import {
   amountMinorSchema,
@@ -52,6 +53,6 @@ export const redemptionInputSchema = z.object({
   qrPayload: z
     .string()
     .max(200)
-    .overwrite((text) => text.replace(/[\s-]/g, "").toUpperCase())
+    .overwrite(normaliseTypedCode)
     .meta({ description: "Scanned or typed; ignores case and separators" }),
 });

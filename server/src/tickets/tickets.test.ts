@@ -196,7 +196,7 @@ describe("redeeming", () => {
     return { ...arranged, order, qrPayload };
   }
 
-  test("two doors that scan one ticket together admit it once", async () => {
+  test("two concurrent redemptions of one ticket admit it once", async () => {
     const { redeem, qrPayload } = await arrangeTicket();
 
     const responses = await Promise.all([redeem(qrPayload), redeem(qrPayload)]);

@@ -1,4 +1,5 @@
 import { readFileSync } from "node:fs";
+import { formatNames } from "../common/text.ts";
 import { hashToken } from "../database/tokens.ts";
 import { describeUploadBody } from "../files/schemas.ts";
 import { deleteFile } from "../files/service.ts";
@@ -6,7 +7,6 @@ import { receiveUpload } from "../files/upload.ts";
 import { parseInput } from "../http/errors.ts";
 import { defineRoute, type Route } from "../http/route.ts";
 import { HTML_CONTENT, renderTemplate } from "../http/templates.ts";
-import { formatNames } from "./mail.ts";
 import { guardianFieldsSchema, waiverLinkParamsSchema } from "./schemas.ts";
 import {
   getSignableLink,

@@ -1,3 +1,4 @@
+import { formatNames } from "../common/text.ts";
 import type { Entry } from "../entries/schemas.ts";
 import { formatDate, formatVenueDateTime } from "../http/format.ts";
 import type { OutgoingMail } from "../mail/outbox.ts";
@@ -6,11 +7,6 @@ import type { Signature, WaiverLink } from "./repository.ts";
 type MailBody = Pick<OutgoingMail, "subject" | "content">;
 
 const MAX_SUBJECT_NAME_COUNT = 3;
-const nameListFormat = new Intl.ListFormat("en-GB");
-
-export function formatNames(names: string[]): string {
-  return nameListFormat.format(names);
-}
 
 /** A group can have 200 members, which no subject line holds. */
 export function summariseNames(names: string[]): string {

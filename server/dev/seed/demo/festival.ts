@@ -20,7 +20,7 @@ import {
 import type { ItemDefinition } from "./programme.ts";
 
 /** How one of the demo family's entries does. */
-export interface Outcome {
+interface Outcome {
   /** 0 wins. */
   rankIndex: number;
   awards?: SampleResult["awards"];

@@ -8,11 +8,6 @@ import type { OrderLine } from "../schemas.ts";
 
 type NamedProfile = { id: string; name: string };
 
-/** `Mia Tane, Ana Tane` */
-export function joinNames(profiles: NamedProfile[]): string {
-  return profiles.map(({ name }) => name).join(", ");
-}
-
 export function createEntryLine(
   entry: Pick<EntryRecord, "id" | "title">,
   section: Pick<Section, "name" | "sectionNumber" | "feeMinor">,

@@ -18,7 +18,7 @@ import {
 } from "../../../test/support/orders.ts";
 
 describe("capacity", () => {
-  test("50 concurrent checkouts for 10 places give 10 orders, and charge only those", async () => {
+  test("50 concurrent checkouts for a capacity of 10 give 10 orders, and charge only those", async () => {
     const { server, section } = await arrangeCompetition({
       section: { capacity: 10 },
     });

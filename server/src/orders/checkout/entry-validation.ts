@@ -1,4 +1,5 @@
 import { getInstant } from "../../clock.ts";
+import { joinNames } from "../../common/text.ts";
 import type { Section } from "../../competitions/schemas.ts";
 import { getSection } from "../../competitions/service.ts";
 import type { Context } from "../../context.ts";
@@ -15,7 +16,7 @@ import { ApiError, requireFound } from "../../http/errors.ts";
 import type { Profile } from "../../profiles/schemas.ts";
 import type { OrderLine } from "../schemas.ts";
 import type { Checkout } from "./checkout.ts";
-import { createEntryLine, createExtraLines, joinNames } from "./entry-lines.ts";
+import { createEntryLine, createExtraLines } from "./entry-lines.ts";
 
 interface RequestedEntry {
   record: EntryRecord;

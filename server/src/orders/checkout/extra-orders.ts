@@ -1,4 +1,5 @@
 import { getInstant } from "../../clock.ts";
+import { joinNames } from "../../common/text.ts";
 import {
   getExtras,
   getPublishedCompetition,
@@ -7,7 +8,7 @@ import type { Context } from "../../context.ts";
 import type { ExtraSelection } from "../../entries/schemas.ts";
 import { getEntry } from "../../entries/service.ts";
 import { ApiError } from "../../http/errors.ts";
-import { createExtraLines, joinNames } from "./entry-lines.ts";
+import { createExtraLines } from "./entry-lines.ts";
 import type { OrderPlan } from "./placement.ts";
 
 export function planExtrasOrder(

@@ -114,15 +114,17 @@ describe("replacing a held order", () => {
       section: { capacity: 1 },
     });
     const order = await createHeldOrder(entrant, [section]);
-    const waiter = await createEntrant(server);
-    const waitingEntry = await joinWaitlist(waiter, section);
+    const waitingEntrant = await createEntrant(server);
+    const waitingEntry = await joinWaitlist(waitingEntrant, section);
 
     await createHeldOrder(entrant, [section], {
       replacesOrderId: order.id,
       entry: { title: "Encore" },
     });
 
-    expect((await readEntry(waiter, waitingEntry)).status).toBe("waitlisted");
+    expect((await readEntry(waitingEntrant, waitingEntry)).status).toBe(
+      "waitlisted",
+    );
   });
 
   test("leaves the old order held when the new one is refused", async () => {

@@ -1,4 +1,5 @@
 import type { RequestHandler } from "express";
+import { idempotencyHeadersSchema } from "../../common/idempotency-header.ts";
 import type { Context } from "../../context.ts";
 import { entrySchema } from "../../entries/schemas.ts";
 import { createListSchema, idParamsSchema } from "../../http/fields.ts";
@@ -10,7 +11,6 @@ import { refreshOrder } from "../payment/reconciliation.ts";
 import {
   codeCheckInputSchema,
   extrasOrderInputSchema,
-  idempotencyHeadersSchema,
   orderInputSchema,
   orderSchema,
   quoteInputSchema,

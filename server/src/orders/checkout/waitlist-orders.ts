@@ -1,4 +1,5 @@
 import { getInstant } from "../../clock.ts";
+import { joinNames } from "../../common/text.ts";
 import {
   getSection,
   getSectionAvailability,
@@ -24,7 +25,7 @@ import { getOrderRecord } from "../service.ts";
 import { runOrderTransaction } from "../transitions.ts";
 import { loadCheckout } from "./checkout.ts";
 import { assertEntryWindowOpen } from "./entry-checks.ts";
-import { createEntryLine, createExtraLines, joinNames } from "./entry-lines.ts";
+import { createEntryLine, createExtraLines } from "./entry-lines.ts";
 import {
   completeEntryPlan,
   getEntriesOfOrders,

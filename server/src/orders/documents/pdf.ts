@@ -1,3 +1,4 @@
+import { formatFullDateRange } from "../../competitions/date-range.ts";
 import type { Competition } from "../../competitions/schemas.ts";
 import { getPublishedCompetition } from "../../competitions/service.ts";
 import type { Context } from "../../context.ts";
@@ -38,12 +39,12 @@ function joinLines(...lines: (string | null)[]): string {
 function getPartyFacts(
   { seller, buyer }: Parties,
   order: OrderRecord,
-  { name, venueName, startDate, endDate }: Competition,
+  competition: Competition,
 ): PdfFact[] {
   const taxNumber =
     seller.taxNumber &&
     `${TAX_NUMBER_LABELS[seller.country]} ${seller.taxNumber}`;
-  const dates = [...new Set([startDate, endDate])].map(formatDate);
+
   return [
     {
       label: "From",
@@ -53,7 +54,14 @@ function getPartyFacts(
       label: "To",
       value: joinLines(buyer.name, order.billingAddress, buyer.email),
     },
-    { label: "For", value: joinLines(name, venueName, dates.join(" to\n")) },
+    {
+      label: "For",
+      value: joinLines(
+        competition.name,
+        competition.venueName,
+        formatFullDateRange(competition),
+      ),
+    },
   ];
 }
 

@@ -1,7 +1,7 @@
+import { groupBy } from "../common/group-by.ts";
 import type { Section } from "../competitions/schemas.ts";
 import { getSections } from "../competitions/service.ts";
 import type { Context } from "../context.ts";
-import { groupBy } from "../schedule/group-by.ts";
 import { CellError } from "./issues.ts";
 import { createMatchKey } from "./layout.ts";
 import { listSheetEntries, type SheetEntry } from "./repository.ts";
@@ -19,7 +19,7 @@ export const REFERENCE_COLUMNS = {
 };
 
 /** Translates between a competition's ids and the numbers and names that volunteers write. */
-export class Directory {
+export class ReferenceIndex {
   readonly sections: Section[];
   private readonly sectionsById: Map<string | null, Section>;
   private readonly sectionsByNumber: Map<string, Section[]>;
