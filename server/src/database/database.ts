@@ -29,6 +29,8 @@ export function openDatabase(dataDirectory: string): Database {
   connection.pragma("synchronous = FULL");
   // Without this, a deleted account's rows stay readable in the file's free pages.
   connection.pragma("secure_delete = ON");
+  // A savepoint's journal would otherwise spill to a temporary file.
+  connection.pragma("temp_store = MEMORY");
   applyMigrations(connection);
   return wrapConnection(connection);
 }

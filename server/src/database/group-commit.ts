@@ -1,7 +1,9 @@
 import type { Database } from "./database.ts";
 
 /** Bounds how long one transaction blocks the event loop. */
-const MAX_TASKS_PER_COMMIT = 100;
+const MAX_TASKS_PER_COMMIT = 200;
+/** Node accepts one connection per event-loop turn, so a burst needs a few turns to arrive. */
+const GATHER_DELAY_MS = 5;
 
 interface Task {
   /** Returns the function that settles the task's promise, for after the commit. */
@@ -12,7 +14,7 @@ interface Task {
 const queuesByDatabase = new WeakMap<Database, Task[]>();
 
 /**
- * Like `database.transaction`, but the calls of one event-loop turn share a commit, and so one
+ * Like `database.transaction`, but calls that arrive together share a commit, and so one
  * disk sync. Each `work` has its own savepoint. The promise settles only after the commit.
  */
 export function runWithGroupCommit<Result>(
@@ -34,7 +36,8 @@ export function runWithGroupCommit<Result>(
     }
 
     queue.push({ run, reject });
-    if (queue.length === 1) setImmediate(commitNextGroup, database, queue);
+    if (queue.length === 1)
+      setTimeout(commitNextGroup, GATHER_DELAY_MS, database, queue);
   });
 }
 
