@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import EntryPaymentCard from "@/components/orders/EntryPaymentCard";
 import EntryResultRow from "@/components/results/EntryResultRow";
@@ -23,6 +23,7 @@ import {
 import { useEntry, type Entry } from "@/lib/entries/queries";
 import { canPrepare, isEntered } from "@/lib/entries/readiness";
 import { getWithdrawalLabel } from "@/lib/entries/withdrawal";
+import { useOpenTab } from "@/lib/navigation";
 import { formatDate, getDateInZone } from "@/lib/time";
 import EntryDetailsCard from "./EntryDetailsCard";
 import EntrySummaryCard from "./EntrySummaryCard";
@@ -133,16 +134,14 @@ function MusicDueDate({
 }
 
 function MissingEntry(): ReactElement {
+  const openMyComps = useOpenTab("(my-comps)");
   return (
     <EmptyState
       icon="search"
       title="We couldn’t find that entry"
       message="It may have been replaced, or it belongs to another account."
     >
-      <Button
-        label="Go to My Comps"
-        onPress={() => router.navigate("/(tabs)/(my-comps)/my-comps")}
-      />
+      <Button label="Go to My Comps" onPress={openMyComps} />
     </EmptyState>
   );
 }

@@ -1,8 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
-import { router } from "expo-router";
 import { useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import BrowseButton from "@/components/browse/BrowseButton";
 import Button from "@/components/ui/Button";
 import CardSegment from "@/components/ui/CardSegment";
 import EmptyState from "@/components/ui/EmptyState";
@@ -93,10 +93,7 @@ function EmptyInbox(): ReactElement {
         title="No messages"
         message="Messages from hosts, schedule changes and results arrive here once you enter or favourite a competition."
       >
-        <Button
-          label="Find a competition"
-          onPress={() => router.navigate("/(browse)")}
-        />
+        <BrowseButton />
       </EmptyState>
     </View>
   );

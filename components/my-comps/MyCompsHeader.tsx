@@ -1,7 +1,6 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Button from "@/components/ui/Button";
+import BrowseButton from "@/components/browse/BrowseButton";
 import Card from "@/components/ui/Card";
 import EmptyState from "@/components/ui/EmptyState";
 import IconTile from "@/components/ui/IconTile";
@@ -40,10 +39,7 @@ export default function MyCompsHeader({
           }
           message="Enter a competition, and we’ll count down to it and show what’s left to do."
         >
-          <Button
-            label="Find a competition"
-            onPress={() => router.navigate("/(tabs)/(browse)")}
-          />
+          <BrowseButton />
         </EmptyState>
       )}
       {(nextCompetition || hasItems) && (

@@ -1,8 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Button from "@/components/ui/Button";
+import BrowseButton from "@/components/browse/BrowseButton";
 import CardSegment from "@/components/ui/CardSegment";
 import EmptyState from "@/components/ui/EmptyState";
 import QueryBoundary from "@/components/ui/QueryBoundary";
@@ -43,10 +42,7 @@ export default function PaymentsScreen(): ReactElement {
                   title="No payments yet"
                   message="When you enter a competition or buy tickets, the invoice and receipt are kept here."
                 >
-                  <Button
-                    label="Browse competitions"
-                    onPress={() => router.navigate("/(tabs)/(browse)")}
-                  />
+                  <BrowseButton />
                 </EmptyState>
               </View>
             }

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import ActionBar from "@/components/ui/ActionBar";
 import Button from "@/components/ui/Button";
@@ -8,6 +7,7 @@ import Sheet from "@/components/ui/Sheet";
 import Text from "@/components/ui/Text";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { hasErrorCode, type ApiError } from "@/lib/api/errors";
+import { useOpenTab } from "@/lib/navigation";
 import { useDeleteProfile, type Profile } from "@/lib/profiles/queries";
 
 const CONSEQUENCE_BY_KIND = {
@@ -36,11 +36,12 @@ export default function DeleteProfileSheet({
   onClose,
 }: DeleteProfileSheetProps): ReactElement {
   const isOnline = useIsOnline();
+  const openMyComps = useOpenTab("(my-comps)");
   const deleteProfile = useDeleteProfile(profile.id, onDeleted);
 
-  function openMyComps(): void {
+  function closeAndOpenMyComps(): void {
     onClose();
-    router.navigate("/(tabs)/(my-comps)/my-comps");
+    openMyComps();
   }
 
   if (hasErrorCode(deleteProfile.error, "profile_has_entries")) {
@@ -52,7 +53,7 @@ export default function DeleteProfileSheet({
           </Text>
         </ScrollContent>
         <ActionBar>
-          <Button label="Go to My Comps" onPress={openMyComps} />
+          <Button label="Go to My Comps" onPress={closeAndOpenMyComps} />
         </ActionBar>
       </Sheet>
     );

@@ -1,6 +1,5 @@
-import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
-import Button from "@/components/ui/Button";
+import BrowseButton from "@/components/browse/BrowseButton";
 import EmptyState from "@/components/ui/EmptyState";
 import QueryBoundary from "@/components/ui/QueryBoundary";
 import Screen from "@/components/ui/Screen";
@@ -48,10 +47,7 @@ export default function ScheduleScreen(): ReactElement {
                   title="No schedules yet"
                   message="Enter or favourite a competition, and its live schedule will be here when the host publishes it."
                 >
-                  <Button
-                    label="Browse competitions"
-                    onPress={() => router.navigate("/(tabs)/(browse)")}
-                  />
+                  <BrowseButton />
                 </EmptyState>
               </ScrollContent>
             )

@@ -2,8 +2,8 @@ import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import BrowseButton from "@/components/browse/BrowseButton";
 import Badge from "@/components/ui/Badge";
-import Button from "@/components/ui/Button";
 import CardSegment from "@/components/ui/CardSegment";
 import EmptyState from "@/components/ui/EmptyState";
 import IconTile from "@/components/ui/IconTile";
@@ -59,10 +59,7 @@ export default function TicketsScreen(): ReactElement {
                     : "Buy spectator tickets from a competition’s page. They’re kept here, and work offline."
                 }
               >
-                <Button
-                  label="Browse competitions"
-                  onPress={() => router.navigate("/(tabs)/(browse)")}
-                />
+                <BrowseButton />
               </EmptyState>
             }
           />

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import ConfirmationCard from "@/components/orders/ConfirmationCard";
 import OrderConfirmation from "@/components/orders/OrderConfirmation";
@@ -12,6 +11,7 @@ import ScrollContent from "@/components/ui/ScrollContent";
 import SectionHeading from "@/components/ui/SectionHeading";
 import { formatEntrants } from "@/lib/entries/labels";
 import { useEntries } from "@/lib/entries/queries";
+import { useOpenTab } from "@/lib/navigation";
 import { formatOrdinal } from "@/lib/text";
 import { listNextTasks } from "@/lib/wizard/next-tasks";
 import type { Wizard } from "@/lib/wizard/wizard-state";
@@ -24,15 +24,16 @@ export default function ConfirmationStep({
   onClose(): void;
 }): ReactElement {
   const { competition, order, progress } = wizard;
+  const openMyComps = useOpenTab("(my-comps)");
   const waitlistedEntries =
     useEntries().data?.filter(({ id }) =>
       progress.waitlistedEntryIds.includes(id),
     ) ?? [];
   const nextTasks = listNextTasks(order?.entries ?? []);
 
-  function openMyComps(): void {
+  function closeAndOpenMyComps(): void {
     onClose();
-    router.navigate("/my-comps");
+    openMyComps();
   }
 
   return (
@@ -86,7 +87,7 @@ export default function ConfirmationStep({
         )}
       </ScrollContent>
       <ActionBar>
-        <Button label="Go to My Comps" onPress={openMyComps} />
+        <Button label="Go to My Comps" onPress={closeAndOpenMyComps} />
       </ActionBar>
     </>
   );

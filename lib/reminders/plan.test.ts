@@ -55,7 +55,7 @@ describe("on-stage reminders", () => {
         id: "on_stage:mia",
         title: "Mia Tane is on at 14:00",
         body: "Main stage · Section 14 · Lyrical Solo · Harbour Dance Festival",
-        url: "/(schedule)/schedule?competitionId=harbour&itemId=mia",
+        url: "/(schedule)/competitions/harbour/schedule?itemId=mia",
         fireAt: getVenueTimestamp("13:50"),
       },
     ]);

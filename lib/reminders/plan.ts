@@ -93,7 +93,7 @@ function listStageCandidates({
             getSectionLabel(item),
             competition.name,
           ),
-          url: `/(schedule)/schedule?competitionId=${competition.id}&itemId=${item.id}`,
+          url: `/(schedule)/competitions/${competition.id}/schedule?itemId=${item.id}`,
           fireAt: Date.parse(item.currentStart) - leadMinutes * MS_PER_MINUTE,
         },
       }));

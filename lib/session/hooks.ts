@@ -51,14 +51,19 @@ export function useRequireSession(): (action?: () => void) => void {
 export function useCompleteSignIn(): (session: Schemas["Session"]) => void {
   const runtime = useRuntime();
   const store = useStore();
-  // Leaving Sign In as a guest abandons the action.
-  useEffect(() => () => store.set(pendingActionAtom, {}), [store]);
+  // Waits for Sign In to close: a link resolves against the open screen, and so finds its tab.
+  useEffect(
+    () => () => {
+      const pendingAction = store.get(pendingActionAtom);
+      store.set(pendingActionAtom, {});
+      if (store.get(sessionAtom)) pendingAction.run?.();
+    },
+    [store],
+  );
 
   return (session) => {
-    const pendingAction = store.get(pendingActionAtom);
     startSession(runtime, session);
     navigateBack();
-    pendingAction.run?.();
   };
 }
 

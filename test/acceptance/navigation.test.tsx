@@ -1,6 +1,11 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { createUser } from "../support/factories";
 import {
+  createEmailAddress,
+  createUser,
+  waitForEmailCode,
+} from "../support/factories";
+import {
+  enterText,
   launchApp,
   openTab,
   pressControl,
@@ -68,4 +73,30 @@ test("with a warm cache, each tab shows its content while every request hangs", 
     await openTab(label);
     expect(screen.getByText(content)).toBeOnTheScreen();
   }
+});
+
+test("an action resumed after Sign In stays in its tab", async () => {
+  const email = createEmailAddress();
+  await launchApp(server);
+  await pressControl("Alerts off");
+
+  await enterText("Email", email);
+  await pressControl("Email me a code");
+  await enterText("6-digit code", await waitForEmailCode(server, email));
+
+  await screen.findByRole("heading", { name: "Alert Setup" });
+  expect(screen.getByRole("tab", { name: "Browse" })).toBeSelected();
+});
+
+test("a link to a tab that is in use returns to its first screen", async () => {
+  await launchApp(server, { user: await createUser(server) });
+  await pressControl(/^Auckland Spotlight Championships ·/);
+  await openTab("Inbox");
+
+  await pressControl("Browse competitions");
+
+  await screen.findByRole("heading", { name: "Browse" });
+  expect(
+    screen.queryByText("About", { includeHiddenElements: true }),
+  ).toBeNull();
 });
