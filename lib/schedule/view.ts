@@ -1,4 +1,5 @@
-import { useLocalSearchParams, useNavigation } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
+import { useRoute } from "expo-router/react-navigation";
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { useIsSignedIn } from "@/lib/session/hooks";
 import { selectRows, type ScheduleFilters } from "./filters";
@@ -146,17 +147,15 @@ function useLinkedItem(
   onLink: (item: ScheduleItem) => void,
 ): void {
   const { itemId } = useLocalSearchParams<{ itemId?: string }>();
-  const navigation = useNavigation<{ setParams(params: object): void }>();
+  // Each navigation gives a new object, so a second tap on the same reminder is a change too.
+  const { params } = useRoute();
   const linkedItem = itemId
     ? items.find((item) => item.id === itemId)
     : undefined;
+  const isItemLoaded = linkedItem !== undefined;
 
-  const handleLink = useEffectEvent((item: ScheduleItem) => {
-    onLink(item);
-    // Cleared, so that a second tap on the same reminder is a change too.
-    navigation.setParams({ itemId: undefined });
-  });
+  const handleLink = useEffectEvent(() => linkedItem && onLink(linkedItem));
   useEffect(() => {
-    if (linkedItem) handleLink(linkedItem);
-  }, [linkedItem]);
+    handleLink();
+  }, [params, isItemLoaded]);
 }
