@@ -1,6 +1,7 @@
 import {
   createSearchMatcher,
   formatOrdinal,
+  getFirstName,
   normaliseSearchText,
 } from "./text";
 
@@ -25,4 +26,11 @@ test("ordinals use th for 11 to 13", () => {
   expect([1, 2, 3, 4, 11, 12, 13, 21, 112].map(formatOrdinal).join(" ")).toBe(
     "1st 2nd 3rd 4th 11th 12th 13th 21st 112th",
   );
+});
+
+test("a first name keeps the word after Te", () => {
+  expect(["Te Aroha Ngata", "Tess Lee"].map(getFirstName)).toEqual([
+    "Te Aroha",
+    "Tess",
+  ]);
 });

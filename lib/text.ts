@@ -27,9 +27,9 @@ export function formatCount(
 }
 
 /** `Mia`, `Mia and Ana`, `Mia, Ana and Tui` */
-export function formatList(items: string[]): string {
+export function formatList(items: string[], conjunction = "and"): string {
   if (items.length <= 1) return items.join("");
-  return `${items.slice(0, -1).join(", ")} and ${items.at(-1)}`;
+  return `${items.slice(0, -1).join(", ")} ${conjunction} ${items.at(-1)}`;
 }
 
 /** `1st`, `2nd`, `11th` */
@@ -46,8 +46,10 @@ export function joinParts(
   return parts.filter(Boolean).join(" · ");
 }
 
+/** The Māori article belongs to the word after it: `Te Aroha`. */
 export function getFirstName(name: string): string {
-  return name.trim().split(/\s+/)[0] ?? name;
+  const words = name.trim().split(/\s+/);
+  return words.slice(0, words[0]?.toLowerCase() === "te" ? 2 : 1).join(" ");
 }
 
 export function getInitials(name: string): string {

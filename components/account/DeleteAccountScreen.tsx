@@ -21,7 +21,7 @@ export default function DeleteAccountScreen(): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const disabledReason = isOnline
     ? null
-    : "You need to be online to delete your account.";
+    : "You’re offline. Connect to delete your account.";
 
   return (
     <Screen title="Delete account" subtitle={userQuery.data?.email}>

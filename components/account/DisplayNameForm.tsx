@@ -5,7 +5,7 @@ import ErrorNotice from "@/components/ui/ErrorNotice";
 import ScrollContent from "@/components/ui/ScrollContent";
 import TextField from "@/components/ui/TextField";
 import { useEditUser } from "@/lib/account/queries";
-import { MAX_NAME_LENGTH } from "@/lib/profiles/profile-form";
+import { MAX_NAME_LENGTH } from "@/lib/limits";
 
 export default function DisplayNameForm({
   initialName,

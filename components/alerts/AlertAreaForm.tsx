@@ -118,7 +118,7 @@ export default function AlertAreaForm({
           disabledReason={
             isOnline
               ? describeMissingChoice(area)
-              : "You can save when you’re back online."
+              : "You’re offline. Connect to save."
           }
           onPress={() => saveArea.mutate(area, { onSuccess: closeWithStatus })}
         />

@@ -8,7 +8,7 @@ import CalendarTile from "@/components/ui/CalendarTile";
 import Card from "@/components/ui/Card";
 import Text from "@/components/ui/Text";
 import Touchable from "@/components/ui/Touchable";
-import { getStatusBadge } from "@/lib/competitions/entry-window";
+import { getCompetitionBadge } from "@/lib/competitions/entry-window";
 import { TYPE_NAMES } from "@/lib/competitions/labels";
 import type { CompetitionSummary } from "@/lib/competitions/queries";
 import { joinParts } from "@/lib/text";
@@ -29,7 +29,7 @@ function CompetitionCard({
   now,
 }: CompetitionCardProps): ReactElement {
   const { id, name, startDate, endDate, venueName, region } = competition;
-  const badge = getStatusBadge(competition, now);
+  const badge = getCompetitionBadge(competition, now);
   const year = endDate.slice(0, 4);
   const isThisYear = Number(year) === new Date(now).getFullYear();
   const dates =

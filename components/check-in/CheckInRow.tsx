@@ -44,7 +44,7 @@ export default function CheckInRow({
           subtitle={
             isOnline
               ? "Tap when you arrive"
-              : "Go online to check in, or see the host’s desk"
+              : "Connect to check in, or see the host’s desk"
           }
           leading={<IconTile icon="location" />}
           action={

@@ -35,7 +35,7 @@ export default function UpNextCheckIn({
   return (
     <Text variant="label" color="onHighlight" style={styles.note}>
       {status.state === "open"
-        ? "Go online to check in"
+        ? "Connect to check in"
         : `Check-in opens ${status.time}`}
     </Text>
   );

@@ -87,7 +87,7 @@ function getEntryAction(
   if (competition.sections?.length === 0)
     return { label: "Enter", note: "The host hasn’t added any sections yet." };
   if (!isOnline)
-    return { label: "Enter", note: "Connect to the internet to enter." };
+    return { label: "Enter", note: "You’re offline. Connect to enter." };
   if (competition.entryWindowState === "not_open") {
     const opening = formatDateTime(
       competition.entriesOpenAt,

@@ -7,21 +7,27 @@ import type { Competition } from "@/lib/competitions/queries";
 import { useEntries } from "@/lib/entries/queries";
 import { formatCount } from "@/lib/text";
 
+interface CompetitionLinksProps {
+  competition: Competition;
+  /** For the screen that lists the entries itself. */
+  isEntriesLinkHidden?: boolean;
+}
+
 export default function CompetitionLinks({
   competition,
-}: {
-  competition: Competition;
-}): ReactElement | null {
+  isEntriesLinkHidden,
+}: CompetitionLinksProps): ReactElement | null {
   const { id, hasPublicResults, scheduleStatus } = competition;
   const entries = useEntries().data ?? [];
   const entryCount = entries.filter(
     (entry) => entry.competitionId === id && entry.status !== "withdrawn",
   ).length;
-  if (entryCount === 0 && scheduleStatus === "none" && !hasPublicResults)
+  const hasEntriesLink = entryCount > 0 && !isEntriesLinkHidden;
+  if (!hasEntriesLink && scheduleStatus === "none" && !hasPublicResults)
     return null;
   return (
     <CardList>
-      {entryCount > 0 && (
+      {hasEntriesLink && (
         <ListRow
           leading={<IconTile icon="checkCircle" tone="success" />}
           title="Your entries"

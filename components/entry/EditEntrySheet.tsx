@@ -16,6 +16,7 @@ import {
   hasUnsavedTitle,
   useUnsavedEdits,
 } from "@/lib/entries/unsaved-edits";
+import { MAX_FREE_TEXT_LENGTH, MAX_NAME_LENGTH } from "@/lib/limits";
 import { joinParts } from "@/lib/text";
 import { useShowToast } from "@/lib/toast";
 
@@ -92,7 +93,7 @@ function EntryForm({
           readOnly={!entry.isEditable}
           autoFocus={entry.isEditable && focus === "title"}
           autoCapitalize="words"
-          maxLength={200}
+          maxLength={MAX_NAME_LENGTH}
           enterKeyHint="done"
         />
         {entry.section.questions.map(({ id, text, required }) => (
@@ -115,7 +116,7 @@ function EntryForm({
               focus === "questions" &&
               id === focusedQuestion?.id
             }
-            maxLength={20_000}
+            maxLength={MAX_FREE_TEXT_LENGTH}
             multiline
           />
         ))}

@@ -18,7 +18,7 @@ import { useNow } from "@/lib/clock";
 import {
   formatEntrants,
   getEntryHeading,
-  getStatusBadge,
+  getEntryBadge,
 } from "@/lib/entries/labels";
 import { useEntry, type Entry } from "@/lib/entries/queries";
 import { canPrepare, isEntered } from "@/lib/entries/readiness";
@@ -43,7 +43,7 @@ export default function EntryScreen(): ReactElement {
       subtitle={
         entry && (entry.title ? entry.section.name : formatEntrants(entry))
       }
-      actions={entry && <Badge {...getStatusBadge(entry)} />}
+      actions={entry && <Badge {...getEntryBadge(entry)} />}
       query={query}
     >
       <QueryBoundary

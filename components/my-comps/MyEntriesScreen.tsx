@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { router, useLocalSearchParams } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import CompetitionLinks from "@/components/competition/CompetitionLinks";
 import Button from "@/components/ui/Button";
 import CalendarTile from "@/components/ui/CalendarTile";
 import Card from "@/components/ui/Card";
@@ -13,10 +14,13 @@ import Screen from "@/components/ui/Screen";
 import SearchField from "@/components/ui/SearchField";
 import SectionHeading from "@/components/ui/SectionHeading";
 import { useNow } from "@/lib/clock";
+import { useCompetition } from "@/lib/competitions/queries";
 import { useEntries } from "@/lib/entries/queries";
 import { createEntrySearch } from "@/lib/my-comps/entry-search";
 import { filterByProfile, summariseEntries } from "@/lib/my-comps/season";
 import { usePullToRefresh } from "@/lib/pull-to-refresh";
+import { useSchedule } from "@/lib/schedule/hooks";
+import { findPerformances } from "@/lib/schedule/own-items";
 import { spacing } from "@/lib/theme";
 import { formatDateRange } from "@/lib/time";
 import EntryRow from "./EntryRow";
@@ -40,7 +44,16 @@ export default function MyEntriesScreen(): ReactElement {
       ),
     [entriesQuery.data, profileId, competitionId],
   );
-  const searchEntries = useMemo(() => createEntrySearch(entries), [entries]);
+  const competitionDetails = useCompetition(competitionId).data;
+  const scheduleItems = useSchedule(competitionId).data?.items;
+  const performances = useMemo(
+    () => findPerformances(scheduleItems ?? [], entries),
+    [scheduleItems, entries],
+  );
+  const searchEntries = useMemo(
+    () => createEntrySearch(entries, performances),
+    [entries, performances],
+  );
   const matches = useMemo(() => searchEntries(query), [searchEntries, query]);
   const competition = entries[0]?.competition;
   const profileName = entries
@@ -61,6 +74,12 @@ export default function MyEntriesScreen(): ReactElement {
           onPress={openCompetition}
         />
       </Card>
+      {competitionDetails && (
+        <CompetitionLinks
+          competition={competitionDetails}
+          isEntriesLinkHidden
+        />
+      )}
       <SectionHeading
         title={profileName ? `Entries for ${profileName}` : "Your entries"}
       />
@@ -112,7 +131,11 @@ export default function MyEntriesScreen(): ReactElement {
                 isFirst={index === 0}
                 isLast={index === matches.length - 1}
               >
-                <EntryRow entry={item} now={now} />
+                <EntryRow
+                  entry={item}
+                  performance={performances.get(item.id)}
+                  now={now}
+                />
               </CardSegment>
             )}
             ListHeaderComponent={header}

@@ -20,7 +20,7 @@ export default function CancelOrderSheet({
       confirmLabel="Yes, cancel it"
       cancelLabel="Keep it"
       isLoading={cancellation.isPending}
-      disabledReason={isOnline ? null : "You need to be online to cancel."}
+      disabledReason={isOnline ? null : "You’re offline. Connect to cancel."}
       error={cancellation.error}
       onConfirm={() => cancellation.mutate(undefined, { onSuccess: onClose })}
       onClose={onClose}

@@ -37,7 +37,7 @@ export default function InviteCard({
       <Button
         label="Accept and pay"
         isLoading={acceptance.isPending}
-        disabledReason={isOnline ? null : "You need to be online to answer."}
+        disabledReason={isOnline ? null : "You’re offline. Connect to answer."}
         onPress={() => acceptance.mutate()}
       />
       <Button

@@ -13,6 +13,7 @@ import ScrollContent from "@/components/ui/ScrollContent";
 import TextField from "@/components/ui/TextField";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { useNow } from "@/lib/clock";
+import { MAX_NAME_LENGTH } from "@/lib/limits";
 import { formatMoney } from "@/lib/money";
 import {
   EMPTY_CARD_FORM,
@@ -28,6 +29,7 @@ import {
   type PaymentMethod,
 } from "@/lib/orders/payment";
 import type { Order } from "@/lib/orders/queries";
+import { useUser } from "@/lib/session/hooks";
 import AmountRow from "./AmountRow";
 import CardFields from "./CardFields";
 import HoldCountdown from "./HoldCountdown";
@@ -61,6 +63,7 @@ export default function PaymentForm({
 }: PaymentFormProps): ReactElement {
   const isOnline = useIsOnline();
   const now = useNow();
+  const hasNoName = useUser().data?.displayName === "";
   const methods = usePaymentMethods(order);
   const payment = usePayOrder(order, onDeclined);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -69,6 +72,7 @@ export default function PaymentForm({
   );
   const [cardValues, setCardValues] = useState(EMPTY_CARD_FORM);
   const [billingAddress, setBillingAddress] = useState("");
+  const [payerName, setPayerName] = useState("");
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const method =
@@ -90,6 +94,9 @@ export default function PaymentForm({
   const isAddressMissing =
     order.requiresBillingAddress && billingAddress.trim() === "";
 
+  const asksForName =
+    hasNoName && method === "invoice" && !order.requiresBillingAddress;
+
   function submitPayment(method: PaymentMethod): void {
     setIsSubmitted(true);
     if (isAddressMissing || Object.values(cardErrors).some(Boolean)) {
@@ -99,6 +106,7 @@ export default function PaymentForm({
       method,
       card: method === "card" ? toCardDetails(cardValues) : undefined,
       billingAddress: billingAddress.trim() || undefined,
+      payerName: (asksForName && payerName.trim()) || undefined,
     });
   }
 
@@ -139,6 +147,20 @@ export default function PaymentForm({
               setCardValues((values) => ({ ...values, ...changes }))
             }
           />
+        )}
+        {asksForName && (
+          <Card isPadded>
+            <TextField
+              label="Your name (optional)"
+              hint="Printed on the invoice, and saved to your account."
+              value={payerName}
+              onChangeText={setPayerName}
+              maxLength={MAX_NAME_LENGTH}
+              autoComplete="name"
+              autoCapitalize="words"
+              enterKeyHint="done"
+            />
+          </Card>
         )}
         {order.requiresBillingAddress && (
           <Card isPadded>

@@ -65,7 +65,7 @@ export default function DeleteProfileSheet({
       message={CONSEQUENCE_BY_KIND[profile.kind]}
       confirmLabel="Delete"
       isLoading={deleteProfile.isPending}
-      disabledReason={isOnline ? null : "You need to be online to delete."}
+      disabledReason={isOnline ? null : "You’re offline. Connect to delete."}
       error={deleteProfile.error}
       onConfirm={() => deleteProfile.mutate()}
       onClose={onClose}

@@ -13,13 +13,13 @@ import ErrorNotice from "@/components/ui/ErrorNotice";
 import ScrollContent from "@/components/ui/ScrollContent";
 import TextField from "@/components/ui/TextField";
 import { useIsOnline } from "@/lib/api/connectivity";
+import { MAX_NAME_LENGTH } from "@/lib/limits";
 import { isDeviceMonthFirst } from "@/lib/profiles/birth-date";
 import {
   describeBirthDate,
   getBirthDateError,
   getInitialValues,
   getNameError,
-  MAX_NAME_LENGTH,
   toProfileFields,
   type ProfileFormValues,
 } from "@/lib/profiles/profile-form";
@@ -171,7 +171,7 @@ export default function ProfileForm({
         <Button
           label={profile ? "Save changes" : `Save ${kind}`}
           isLoading={saveProfile.isPending}
-          disabledReason={isOnline ? null : "You need to be online to save."}
+          disabledReason={isOnline ? null : "You’re offline. Connect to save."}
           onPress={submitForm}
         />
       </ActionBar>

@@ -20,7 +20,9 @@ export default function ReportButton({
       icon="pdf"
       isLoading={isSharing}
       disabledReason={
-        isOnline ? null : "Go online to get the latest report sheet."
+        isOnline
+          ? null
+          : "You’re offline. Connect to get the latest report sheet."
       }
       onPress={() =>
         shareDocument({

@@ -6,6 +6,7 @@ import Divider from "@/components/ui/Divider";
 import IconTile from "@/components/ui/IconTile";
 import ListRow from "@/components/ui/ListRow";
 import { useEntry } from "@/lib/entries/queries";
+import { isEntered } from "@/lib/entries/readiness";
 import { useIsScheduleLive, useSchedule } from "@/lib/schedule/hooks";
 import {
   compareStarts,
@@ -13,7 +14,7 @@ import {
   type ScheduleItem,
 } from "@/lib/schedule/items";
 import { formatOriginalStart } from "@/lib/schedule/labels";
-import { findOwnEntries, isEntered } from "@/lib/schedule/own-items";
+import { findOwnEntries } from "@/lib/schedule/own-items";
 import { joinParts } from "@/lib/text";
 import { formatDateTime, formatUpdatedAt } from "@/lib/time";
 

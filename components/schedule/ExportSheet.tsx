@@ -11,8 +11,8 @@ import Text from "@/components/ui/Text";
 import { useIsOnline } from "@/lib/api/connectivity";
 import type { Schemas } from "@/lib/api/types";
 import { useEntries } from "@/lib/entries/queries";
+import { isEntered } from "@/lib/entries/readiness";
 import { useShareDocument } from "@/lib/files/share-document";
-import { isEntered } from "@/lib/schedule/own-items";
 import { useColors } from "@/lib/theme";
 
 interface ExportSheetProps {
@@ -36,7 +36,7 @@ export default function ExportSheet({
           <Notice
             tone="warning"
             icon="offline"
-            message="You’re offline. Downloads need a connection."
+            message="You’re offline. Connect to download."
           />
         )}
         <CardList>

@@ -2,9 +2,9 @@ import { useDeviceStateSync, useSocketSync } from "@/lib/api/connectivity";
 import { useFavouriteSync } from "@/lib/favourites/sync";
 import { useFileCleanup } from "@/lib/files/cleanup";
 import { useNotificationSync } from "@/lib/notifications/sync";
+import { useOfflinePrefetch } from "@/lib/offline-prefetch";
 import { useScheduleSync } from "@/lib/schedule/sync";
 import { useSignInOnExpiry } from "@/lib/session/hooks";
-import { useTicketPrefetch } from "@/lib/tickets/prefetch";
 
 /** Work that continues whichever screen is open. */
 export default function AppSync(): null {
@@ -14,7 +14,7 @@ export default function AppSync(): null {
   useFavouriteSync();
   useScheduleSync();
   useNotificationSync();
-  useTicketPrefetch();
+  useOfflinePrefetch();
   useFileCleanup();
   return null;
 }

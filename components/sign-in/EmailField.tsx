@@ -3,7 +3,11 @@ import type { TextInputProps } from "react-native";
 import TextField from "@/components/ui/TextField";
 
 export default function EmailField(
-  props: TextInputProps & { error: string | null },
+  props: TextInputProps & {
+    label?: string;
+    hint?: string;
+    error: string | null;
+  },
 ): ReactElement {
   return (
     <TextField

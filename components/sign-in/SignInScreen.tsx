@@ -85,8 +85,8 @@ export default function SignInScreen(): ReactElement {
                 />
               ) : (
                 <StepHeading
-                  title="Sign in to enter"
-                  message="New here? The same steps make your account."
+                  title="Sign in or sign up"
+                  message="One account for all your performers, entries and tickets."
                 />
               )}
               <EmailForm

@@ -88,7 +88,7 @@ export default function TicketOrderForm({
   }
 
   function getDisabledReason(): string | null {
-    if (!isOnline) return "You need to be online to buy tickets.";
+    if (!isOnline) return "You’re offline. Connect to buy tickets.";
     if (choices.every(({ availableCount }) => availableCount === 0))
       return "All tickets have sold out.";
     return ticketCount === 0 ? "Choose at least one ticket." : null;

@@ -100,9 +100,7 @@ function TicketView({
           label="Download tickets as PDF"
           isLoading={isSharing}
           disabledReason={
-            isOnline
-              ? null
-              : "The PDF needs a connection. The QR code works offline."
+            isOnline ? null : "Connect to download. The QR code works offline."
           }
           onPress={sharePdf}
         />

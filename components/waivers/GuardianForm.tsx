@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
+import EmailField from "@/components/sign-in/EmailField";
 import ActionBar from "@/components/ui/ActionBar";
 import Button from "@/components/ui/Button";
 import ErrorNotice from "@/components/ui/ErrorNotice";
 import ScrollContent from "@/components/ui/ScrollContent";
 import Text from "@/components/ui/Text";
-import TextField from "@/components/ui/TextField";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { hasErrorCode } from "@/lib/api/errors";
 import { formatEntrants } from "@/lib/entries/labels";
@@ -46,7 +46,7 @@ export default function GuardianForm({
           We’ll email a link to read and sign the waiver for{" "}
           {formatEntrants(entry)}. They don’t need an account.
         </Text>
-        <TextField
+        <EmailField
           label="Guardian’s email"
           value={email}
           onChangeText={setEmail}
@@ -62,10 +62,7 @@ export default function GuardianForm({
               : undefined
           }
           placeholder="name@example.com"
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
+
           autoFocus
           enterKeyHint="send"
         />

@@ -10,6 +10,7 @@ import { useAdapters } from "@/lib/adapters";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { formatEntrants } from "@/lib/entries/labels";
 import type { Entry } from "@/lib/entries/queries";
+import { MAX_NAME_LENGTH } from "@/lib/limits";
 import { useUser } from "@/lib/session/hooks";
 import { createThemedStyles, radii, spacing } from "@/lib/theme";
 import { useShowToast } from "@/lib/toast";
@@ -70,7 +71,7 @@ export default function SignatureForm({
           error={
             hasSubmitted && !signedName.trim() ? "Type your full name." : null
           }
-          maxLength={200}
+          maxLength={MAX_NAME_LENGTH}
           autoComplete="name"
           autoCapitalize="words"
           autoCorrect={false}

@@ -9,10 +9,12 @@ import ScrollContent from "@/components/ui/ScrollContent";
 import Text from "@/components/ui/Text";
 import TextField from "@/components/ui/TextField";
 import type { Schemas } from "@/lib/api/types";
+import { MAX_FREE_TEXT_LENGTH, MAX_NAME_LENGTH } from "@/lib/limits";
 import { useProfiles } from "@/lib/profiles/queries";
 import { useShowToast } from "@/lib/toast";
 import {
   changeEntries,
+  countExtras,
   removeEntries,
   saveEntry,
   type DraftEntry,
@@ -20,9 +22,6 @@ import {
 import { formatRoster, selectProfiles } from "@/lib/wizard/roster";
 import type { Wizard } from "@/lib/wizard/wizard-state";
 import RosterTile from "./RosterTile";
-
-const MAX_TITLE_LENGTH = 200;
-const MAX_ANSWER_LENGTH = 20_000;
 
 interface DetailsStepProps {
   wizard: Wizard;
@@ -35,9 +34,10 @@ export default function DetailsStep({
   section,
   entry,
 }: DetailsStepProps): ReactElement {
-  const { progress, updateDraft, showStep, showNextStep } = wizard;
+  const { progress, steps, updateDraft, showStep, showNextStep } = wizard;
   const showToast = useShowToast();
   const profiles = selectProfiles(useProfiles().data ?? [], entry.profileIds);
+  const extraCount = countExtras(entry);
   const changeLabel = (
     <Text variant="label" color="accent">
       Change
@@ -83,7 +83,7 @@ export default function DetailsStep({
             hint="Shown in the schedule. You can add or change it later."
             value={entry.title ?? ""}
             onChangeText={(title) => changeEntry({ title })}
-            maxLength={MAX_TITLE_LENGTH}
+            maxLength={MAX_NAME_LENGTH}
             autoCapitalize="words"
             enterKeyHint="done"
           />
@@ -100,11 +100,21 @@ export default function DetailsStep({
               onChangeText={(answer) =>
                 changeEntry({ answers: { ...entry.answers, [id]: answer } })
               }
-              maxLength={MAX_ANSWER_LENGTH}
+              maxLength={MAX_FREE_TEXT_LENGTH}
               multiline
             />
           ))}
         </Card>
+        {progress.hasSeenSummary && steps.includes("extras") && (
+          <Card>
+            <ListRow
+              title="Extras"
+              subtitle={extraCount > 0 ? `${extraCount} added` : "None added"}
+              leading={<IconTile icon="bag" />}
+              onPress={() => showStep("extras")}
+            />
+          </Card>
+        )}
         {progress.hasSeenSummary && (
           <Button
             label="Remove entry"

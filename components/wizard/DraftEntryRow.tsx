@@ -10,7 +10,7 @@ import type { Competition } from "@/lib/competitions/queries";
 import type { Profile } from "@/lib/profiles/queries";
 import { formatCount, joinParts } from "@/lib/text";
 import { spacing } from "@/lib/theme";
-import type { DraftEntry } from "@/lib/wizard/draft";
+import { countExtras, type DraftEntry } from "@/lib/wizard/draft";
 import { formatRoster } from "@/lib/wizard/roster";
 import RosterTile from "./RosterTile";
 
@@ -30,7 +30,7 @@ export default function DraftEntryRow({
   onPress,
 }: DraftEntryRowProps): ReactElement {
   const section = competition.sections.find(({ id }) => id === entry.sectionId);
-  const extraCount = entry.extras.reduce((sum, { qty }) => sum + qty, 0);
+  const extraCount = countExtras(entry);
   return (
     <ListRow
       title={section?.name ?? "Section removed by the host"}

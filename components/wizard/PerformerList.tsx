@@ -135,14 +135,14 @@ export default function PerformerList({
       ListFooterComponent={
         <View style={styles.footer}>
           <Button
-            label="Add a performer"
+            label="Add performer"
             icon="personAdd"
             variant="secondary"
             onPress={() => onOpenForm("performer")}
           />
           {!isSolo && candidates.length > 1 && (
             <Button
-              label="Add a group"
+              label="Add group"
               icon="group"
               variant="plain"
               onPress={() => onOpenForm("group")}

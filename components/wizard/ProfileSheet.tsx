@@ -36,7 +36,7 @@ export default function ProfileSheet({
   return (
     <>
       <Sheet
-        title={profile ? "Add a date of birth" : `Add a ${kind}`}
+        title={profile ? "Add a date of birth" : `New ${kind}`}
         overline={section.name}
         isFullHeight
         onClose={() => (isDirty ? setIsConfirmingDiscard(true) : closeSheet())}
@@ -53,7 +53,7 @@ export default function ProfileSheet({
       </Sheet>
       {isConfirmingDiscard && (
         <ConfirmSheet
-          title="Discard these details?"
+          title="Discard your changes?"
           message="What you’ve typed hasn’t been saved."
           confirmLabel="Discard"
           cancelLabel="Keep editing"

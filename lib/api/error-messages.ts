@@ -78,7 +78,7 @@ const MESSAGE_BY_CODE: Record<ErrorCode, string> = {
     "We can’t use that kind of file. Choose a PDF or a photo.",
   file_too_large: "That file is too large.",
   storage_quota_exceeded:
-    "Your uploads have reached the 20 GB limit. Remove some and try again.",
+    "Your uploads have reached the 20 GB limit. A removed file frees its space after 30 days.",
   pairing_code_invalid: "That code has expired. Get a new one.",
   waiver_link_invalid: "That waiver link no longer works.",
   waiver_already_signed: "This waiver has already been signed.",

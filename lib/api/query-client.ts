@@ -12,6 +12,13 @@ declare module "@tanstack/react-query" {
   }
 }
 
+/** TanStack Query pauses an offline fetch, and a retry in the background, until the app opens. */
+export const BACKGROUND_FETCH_OPTIONS = {
+  staleTime: 0,
+  networkMode: "always",
+  retry: false,
+} as const;
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {

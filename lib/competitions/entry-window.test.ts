@@ -1,7 +1,7 @@
 import {
   describeEntryWindow,
   getRefetchDelay,
-  getStatusBadge,
+  getCompetitionBadge,
 } from "./entry-window";
 
 const NOW = Date.parse("2027-05-23T00:00:00Z");
@@ -32,14 +32,14 @@ test.each([
   ],
   [{ endsAt: "2027-05-22T12:00:00.000Z" }, "Finished"],
 ])("the badge for %j reads %s", (overrides, expectedLabel) => {
-  expect(getStatusBadge(createSummary(overrides), NOW).label).toBe(
+  expect(getCompetitionBadge(createSummary(overrides), NOW).label).toBe(
     expectedLabel,
   );
 });
 
 test("a cached copy has no badge once its window has changed", () => {
   expect(
-    getStatusBadge(createSummary(), Date.parse("2027-06-04T05:00:00Z")),
+    getCompetitionBadge(createSummary(), Date.parse("2027-06-04T05:00:00Z")),
   ).toBeNull();
 });
 

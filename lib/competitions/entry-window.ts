@@ -48,7 +48,7 @@ function isWindowOutdated(
   );
 }
 
-export function getStatusBadge(
+export function getCompetitionBadge(
   competition: Summary,
   now: number,
 ): { label: string; tone: Tone } | null {

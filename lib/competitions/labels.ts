@@ -1,6 +1,7 @@
 import type { Schemas } from "@/lib/api/types";
 import { formatMoney, type Currency } from "@/lib/money";
-import { formatCount, joinParts } from "@/lib/text";
+import { PAYMENT_METHOD_NAMES } from "@/lib/orders/labels";
+import { formatCount, formatList, joinParts } from "@/lib/text";
 import { formatDate, formatMinutesAndSeconds } from "@/lib/time";
 
 type Section = Schemas["Section"];
@@ -24,12 +25,6 @@ export const SECTION_KIND_NAMES: Record<Schemas["SectionKind"], string> = {
   duo: "Duo",
   trio: "Trio",
   group: "Group",
-};
-
-const PAYMENT_METHOD_NAMES: Record<Schemas["PaymentMethod"], string> = {
-  card: "card",
-  instalment: "instalments",
-  invoice: "bank transfer",
 };
 
 /** `Fri 9 – Sun 11 July 2027`, naming a month or a year twice only when it changes. */
@@ -80,10 +75,9 @@ export function describeAvailability({
 export function describePaymentMethods(
   methods: Schemas["PaymentMethod"][],
 ): string {
-  const names = methods.map((method) => PAYMENT_METHOD_NAMES[method]);
-  const lastName = names.pop();
-  if (lastName === undefined) return "Ask the host how to pay";
-  return names.length === 0
-    ? `Pay by ${lastName}`
-    : `Pay by ${names.join(", ")} or ${lastName}`;
+  const names = methods.map((method) =>
+    PAYMENT_METHOD_NAMES[method].toLowerCase(),
+  );
+  if (names.length === 0) return "Ask the host how to pay";
+  return `Pay by ${formatList(names, "or")}`;
 }

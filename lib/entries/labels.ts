@@ -32,7 +32,7 @@ export function formatShortNames({
   return `${names[0]} and ${names.length - 1} others`;
 }
 
-export function getStatusBadge(entry: Entry): { label: string; tone: Tone } {
+export function getEntryBadge(entry: Entry): { label: string; tone: Tone } {
   switch (entry.status) {
     case "paid":
       return { label: "Paid", tone: "success" };

@@ -1,15 +1,9 @@
+import { hasFinished } from "@/lib/competitions/entry-window";
 import type { Entry } from "./queries";
 
 /** True for an entry that has a place in its section. */
 export function isEntered({ status }: Entry): boolean {
   return status === "paid" || status === "unpaid";
-}
-
-export function hasFinished(
-  competition: Entry["competition"],
-  now: number,
-): boolean {
-  return Date.parse(competition.endsAt) <= now;
 }
 
 /** Music, sheet music and the waiver can be changed until the competition ends. */

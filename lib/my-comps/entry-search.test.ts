@@ -21,3 +21,19 @@ test("lists invited entries first and withdrawn ones last", () => {
     "withdrawn",
   ]);
 });
+
+test("lists entries in order of performance, and those with no time last", () => {
+  const searchEntries = createEntrySearch(
+    ["untimed", "afternoon", "morning"].map((id) => buildEntry({ id })),
+    new Map([
+      ["afternoon", { currentStart: "2027-07-09T14:00:00.000Z" }],
+      ["morning", { currentStart: "2027-07-09T09:00:00.000Z" }],
+    ]),
+  );
+
+  expect(searchEntries("").map(({ id }) => id)).toEqual([
+    "morning",
+    "afternoon",
+    "untimed",
+  ]);
+});

@@ -1,4 +1,5 @@
 import type { Entry } from "@/lib/entries/queries";
+import type { ScheduleItem } from "@/lib/schedule/items";
 import { createSearchMatcher, normaliseSearchText } from "@/lib/text";
 
 /** What needs an answer or a payment comes first, and what is withdrawn comes last. */
@@ -10,12 +11,21 @@ const STATUS_ORDER: Entry["status"][] = [
   "withdrawn",
 ];
 
-/** Sorts and indexes `entries` once, and returns a function that filters them for each query. */
+/** Sorts `entries` by status and then by their time in `performances`, and returns a function that filters them. */
 export function createEntrySearch(
   entries: Entry[],
+  performances = new Map<string, Pick<ScheduleItem, "currentStart">>(),
 ): (query: string) => Entry[] {
+  function getStartTime({ id }: Entry): number {
+    const start = performances.get(id)?.currentStart;
+    return start ? Date.parse(start) : Number.MAX_SAFE_INTEGER;
+  }
+
+  const earliestFirst = [...entries].sort(
+    (first, second) => getStartTime(first) - getStartTime(second),
+  );
   const searchIndex = STATUS_ORDER.flatMap((status) =>
-    entries.filter((entry) => entry.status === status),
+    earliestFirst.filter((entry) => entry.status === status),
   ).map((entry) => {
     const names = [...entry.profiles, ...entry.performers].map(
       ({ name }) => name,

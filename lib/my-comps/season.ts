@@ -1,5 +1,6 @@
+import { hasFinished } from "@/lib/competitions/entry-window";
 import type { Entry } from "@/lib/entries/queries";
-import { hasFinished, isEntered } from "@/lib/entries/readiness";
+import { isEntered } from "@/lib/entries/readiness";
 import { formatCount, joinParts } from "@/lib/text";
 import { countDaysUntil } from "@/lib/time";
 

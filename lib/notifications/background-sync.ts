@@ -1,23 +1,16 @@
-import { readResponse } from "@/lib/api/client";
+import { BACKGROUND_FETCH_OPTIONS } from "@/lib/api/query-client";
 import { updateReminders } from "@/lib/reminders/update";
 import type { Runtime } from "@/lib/runtime";
 import { refreshSchedules } from "@/lib/schedule/sync";
 import {
+  createUserQuery,
   isSessionExpiredAtom,
   restoreSession,
   sessionAtom,
-  USER_QUERY_KEY,
 } from "@/lib/session/session";
 import { enqueueGatewayTask } from "./gateway-queue";
 import { createPreferencesQuery } from "./preferences";
 import { presentNewMessages } from "./push-feed";
-
-/** TanStack Query pauses an offline fetch, and a retry in the background, until the app opens. */
-const FETCH_OPTIONS = {
-  staleTime: 0,
-  networkMode: "always",
-  retry: false,
-} as const;
 
 /** Does for a closed app what the socket does for an open one. */
 export async function runBackgroundSync(runtime: Runtime): Promise<void> {
@@ -30,12 +23,11 @@ export async function runBackgroundSync(runtime: Runtime): Promise<void> {
     refreshSchedules(runtime),
     queryClient.prefetchQuery({
       ...createPreferencesQuery(api),
-      ...FETCH_OPTIONS,
+      ...BACKGROUND_FETCH_OPTIONS,
     }),
     queryClient.prefetchQuery({
-      queryKey: USER_QUERY_KEY,
-      queryFn: () => readResponse(api.GET("/me")),
-      ...FETCH_OPTIONS,
+      ...createUserQuery(api),
+      ...BACKGROUND_FETCH_OPTIONS,
     }),
   ]);
   runtime.flushQueries();

@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { openAuthSessionAsync } from "expo-web-browser";
 import { atom } from "jotai";
+import { useEditUser } from "@/lib/account/queries";
 import { useAdapters } from "@/lib/adapters";
 import { readResponse } from "@/lib/api/client";
 import { describeError } from "@/lib/api/error-messages";
@@ -22,11 +23,13 @@ interface PaymentInput {
   method: PaymentMethod;
   card?: CardDetails;
   billingAddress?: string;
+  /** Saved as the account's name first, since the invoice is addressed to that. */
+  payerName?: string;
 }
 
 const PAYMENT_RETURN_URL = "sidestage://payment-return";
 
-export const OFFLINE_PAYMENT_MESSAGE = "You need to be online to pay.";
+export const OFFLINE_PAYMENT_MESSAGE = "You’re offline. Connect to pay.";
 
 /** The order whose instalment page was last opened since the app started. */
 export const redirectedOrderIdAtom = atom<string | null>(null);
@@ -67,6 +70,7 @@ export function usePayOrder(
   const runtime = useRuntime();
   const { adapters, api, queryClient } = runtime;
   const runAttempt = useIdempotentAttempt();
+  const editUser = useEditUser();
 
   async function createPayment(input: PaymentInput): Promise<Order> {
     const { card, ...fields } = input;
@@ -89,7 +93,8 @@ export function usePayOrder(
   }
 
   return useMutation({
-    async mutationFn(input: PaymentInput) {
+    async mutationFn({ payerName, ...input }: PaymentInput) {
+      if (payerName) await editUser.mutateAsync({ displayName: payerName });
       const isInstalment = input.method === "instalment";
       const { redirectUrl } =
         isInstalment && order.redirectUrl ? order : await createPayment(input);

@@ -30,7 +30,7 @@ export function describeOrderStatus(order: OrderSummary): {
     case "invoiced":
       return {
         title: `${outstanding} ${order.isOverdue ? "overdue" : "to pay"}`,
-        message: describeInvoiceTerms(order),
+        message: `For ${formatOrderItems(order)}. ${describeInvoiceTerms(order)}`,
       };
     case "paid":
       return {

@@ -2,7 +2,6 @@ import { formatDate } from "@/lib/time";
 import { calculateAge, isDeviceMonthFirst, parseBirthDate } from "./birth-date";
 import type { Profile, ProfileFields } from "./queries";
 
-export const MAX_NAME_LENGTH = 200;
 export const MAX_GROUP_SIZE = 200;
 
 const BIRTH_DATE_PATTERN = "d MMMM yyyy";

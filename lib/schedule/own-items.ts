@@ -1,15 +1,17 @@
 import type { Schemas } from "@/lib/api/types";
+import { isEntered } from "@/lib/entries/readiness";
 import { formatList } from "@/lib/text";
-import { appendToGroup, type Group, type ScheduleItem } from "./items";
+import {
+  appendToGroup,
+  compareStarts,
+  type Group,
+  type ScheduleItem,
+} from "./items";
 
 type Entry = Schemas["Entry"];
 
 /** The user's entries that take part in each item, by item id. Other items have no key. */
 export type OwnEntries = Map<string, Entry[]>;
-
-export function isEntered(entry: Entry): boolean {
-  return entry.status === "paid" || entry.status === "unpaid";
-}
 
 /**
  * An entry takes part in its own items and its section's rehearsals. Where the host has given it
@@ -52,6 +54,25 @@ export function findOwnEntries(
     if (participants.length > 0) ownEntries.set(item.id, participants);
   }
   return ownEntries;
+}
+
+/** Each entry's earliest item that is neither a rehearsal nor scratched, by entry id. */
+export function findPerformances(
+  items: ScheduleItem[],
+  entries: Entry[],
+): Map<string, ScheduleItem> {
+  const ownEntries = findOwnEntries(items, entries);
+  const latestFirst = items
+    .filter(
+      ({ id, kind, status }) =>
+        ownEntries.has(id) && kind !== "rehearsal" && status !== "cancelled",
+    )
+    .sort((first, second) => compareStarts(second, first));
+  return new Map(
+    latestFirst.flatMap((item) =>
+      (ownEntries.get(item.id) ?? []).map(({ id }) => [id, item] as const),
+    ),
+  );
 }
 
 /** The full names, which only the entry's owner sees. */

@@ -3,9 +3,9 @@ import { useAtom } from "jotai";
 import { useMemo } from "react";
 import { useCompetitions } from "@/lib/competitions/queries";
 import { useEntries } from "@/lib/entries/queries";
+import { isEntered } from "@/lib/entries/readiness";
 import { createStoredAtom } from "@/lib/storage/stored-atom";
 import { useTrackedCompetitionIds } from "./hooks";
-import { isEntered } from "./own-items";
 import { buildPickerGroups, type PickerGroup } from "./picker";
 
 /** Brings someone without entries back to the schedule that they were following, after a restart. */

@@ -1,5 +1,6 @@
 import { useQueries } from "@tanstack/react-query";
 import { useEffect } from "react";
+import { BACKGROUND_FETCH_OPTIONS } from "@/lib/api/query-client";
 import { useCheckInWindows } from "@/lib/check-in/queries";
 import { getNow } from "@/lib/clock";
 import {
@@ -56,26 +57,29 @@ export function getCachedTrackedIds(runtime: Runtime): string[] {
 export async function refreshSchedules(runtime: Runtime): Promise<void> {
   const { api, queryClient, store } = runtime;
   if (!store.get(sessionAtom)) return;
-  // By default a fetch waits for the network and a retry for the foreground; a background task cannot.
-  const options = {
-    staleTime: 0,
-    networkMode: "always",
-    retry: false,
-  } as const;
   await Promise.all([
-    queryClient.prefetchQuery({ ...createEntriesQuery(api), ...options }),
-    queryClient.prefetchQuery({ ...createFavouritesQuery(api), ...options }),
-    queryClient.prefetchQuery({ ...createCompetitionsQuery(api), ...options }),
+    queryClient.prefetchQuery({
+      ...createEntriesQuery(api),
+      ...BACKGROUND_FETCH_OPTIONS,
+    }),
+    queryClient.prefetchQuery({
+      ...createFavouritesQuery(api),
+      ...BACKGROUND_FETCH_OPTIONS,
+    }),
+    queryClient.prefetchQuery({
+      ...createCompetitionsQuery(api),
+      ...BACKGROUND_FETCH_OPTIONS,
+    }),
   ]);
   await Promise.all(
     getCachedTrackedIds(runtime).flatMap((id) => [
       queryClient.prefetchQuery({
         ...createScheduleQuery(api, id),
-        ...options,
+        ...BACKGROUND_FETCH_OPTIONS,
       }),
       queryClient.prefetchQuery({
         ...createCompetitionQuery(api, id),
-        ...options,
+        ...BACKGROUND_FETCH_OPTIONS,
       }),
     ]),
   );

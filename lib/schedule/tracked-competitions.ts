@@ -1,5 +1,5 @@
 import type { Schemas } from "@/lib/api/types";
-import { isEntered } from "./own-items";
+import { isEntered } from "@/lib/entries/readiness";
 
 /** The last day of a competition can run past midnight. */
 const OVERRUN_MS = 5 * 60 * 60_000;

@@ -2,15 +2,14 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { atom, useAtomValue, useStore } from "jotai";
 import { useCallback, useEffect } from "react";
-import { readResponse } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
 import { navigateBack } from "@/lib/navigation";
 import { useApi, useRuntime } from "@/lib/runtime";
 import {
+  createUserQuery,
   isSessionExpiredAtom,
   sessionAtom,
   startSession,
-  USER_QUERY_KEY,
   type Session,
 } from "./session";
 
@@ -26,12 +25,7 @@ export function useIsSignedIn(): boolean {
 }
 
 export function useUser(): UseQueryResult<Schemas["User"]> {
-  const api = useApi();
-  return useQuery({
-    queryKey: USER_QUERY_KEY,
-    queryFn: () => readResponse(api.GET("/me")),
-    enabled: useIsSignedIn(),
-  });
+  return useQuery({ ...createUserQuery(useApi()), enabled: useIsSignedIn() });
 }
 
 /** Returns a function that runs `action` now for a signed-in user, and after Sign In for a guest. */

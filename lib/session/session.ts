@@ -1,6 +1,7 @@
 import type { QueryClient } from "@tanstack/react-query";
 import { atom, type createStore } from "jotai";
 import type { Adapters } from "@/lib/adapters";
+import { readResponse, type Api } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
 import {
   clearUserScopeAtom,
@@ -19,6 +20,16 @@ interface SessionDependencies {
 }
 
 export const USER_QUERY_KEY = ["user", "account"] as const;
+
+export function createUserQuery(api: Api): {
+  queryKey: typeof USER_QUERY_KEY;
+  queryFn(): Promise<Schemas["User"]>;
+} {
+  return {
+    queryKey: USER_QUERY_KEY,
+    queryFn: () => readResponse(api.GET("/me")),
+  };
+}
 
 export const sessionAtom = atom<Session | null>(null);
 

@@ -1,3 +1,4 @@
+import { hasFinished } from "@/lib/competitions/entry-window";
 import type { Ticket } from "./queries";
 
 export type TicketListRow =
@@ -51,7 +52,7 @@ export function buildTicketRows(
   now: number,
 ): TicketListRow[] {
   const hasEnded = ({ competition }: TicketGroup): boolean =>
-    Date.parse(competition.endsAt) <= now;
+    hasFinished(competition, now);
   const groups = groupByCompetition(tickets);
   const upcomingRows = groups
     .filter((group) => !hasEnded(group))

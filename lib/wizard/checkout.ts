@@ -124,7 +124,7 @@ export function useCheckout(wizard: Wizard): Checkout {
     }
     const disabledReason = isOnline
       ? getOpeningReason(wizard)
-      : "You need to be online to enter. Your draft is saved.";
+      : "You’re offline. Connect to enter. Your draft is saved.";
     if (problem?.remedy === "retry") {
       const onPress =
         error === quote.error && !isLocked ? quote.refetch : submission.mutate;

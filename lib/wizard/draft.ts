@@ -120,6 +120,10 @@ export function getPayableEntries({ entries }: Draft): DraftEntry[] {
   return entries.filter(({ joinsWaitlist }) => !joinsWaitlist);
 }
 
+export function countExtras({ extras }: DraftEntry): number {
+  return extras.reduce((sum, { qty }) => sum + qty, 0);
+}
+
 export function getOptionalExtras({ extras }: Competition): Schemas["Extra"][] {
   return extras.filter(({ chargeMode }) => chargeMode === "optional");
 }

@@ -16,6 +16,12 @@ export function listNextTasks(orderEntries: Entry[]): NextTask[] {
   const unansweredCount = entries.filter(
     (entry) => !hasRequiredAnswers(entry),
   ).length;
+  // Entries of the same performers share one waiver.
+  const waiverCount = new Set(
+    entries
+      .filter(({ waiver }) => waiver && waiver.state !== "signed")
+      .map(({ performerIds }) => [...performerIds].sort().join()),
+  ).size;
   const tasks: NextTask[] = [];
   if (musicCount > 0)
     tasks.push({
@@ -28,7 +34,10 @@ export function listNextTasks(orderEntries: Entry[]): NextTask[] {
       title: `Answer the host’s questions for ${formatCount(unansweredCount, "entry", "entries")}`,
     });
   }
-  if (entries.some(({ waiver }) => waiver && waiver.state !== "signed"))
-    tasks.push({ icon: "signature", title: "Sign the waiver" });
+  if (waiverCount > 0)
+    tasks.push({
+      icon: "signature",
+      title: `Sign ${formatCount(waiverCount, "waiver")}`,
+    });
   return tasks;
 }

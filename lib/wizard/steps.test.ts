@@ -15,6 +15,12 @@ test("the extras step is skipped when the host offers none", () => {
   expect(getNextStep(buildProgress("details"), listSteps(false))).toBe("code");
 });
 
+test("a further entry is not asked for extras", () => {
+  expect(
+    getNextStep(buildProgress("details", { hasSeenSummary: true }), STEPS),
+  ).toBe("summary");
+});
+
 test("a further entry is not asked for a code", () => {
   expect(
     getNextStep(buildProgress("extras", { hasSeenSummary: true }), STEPS),

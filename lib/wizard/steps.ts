@@ -20,7 +20,7 @@ export interface WizardProgress {
   selectedProfileIds: string[];
   /** Set while a profile is being added, or given its birth date. */
   profileForm: { kind: Profile["kind"]; profile?: Profile } | null;
-  /** After the first summary, a further entry returns to it without asking for a code. */
+  /** After the first summary, a further entry returns to it without asking for extras or a code. */
   hasSeenSummary: boolean;
   /** The order that holds this wizard's entries. */
   orderId: string | null;
@@ -46,7 +46,8 @@ export function getNextStep(
   steps: WizardStep[],
 ): WizardStep {
   const nextStep = steps[steps.indexOf(step) + 1] ?? "confirmation";
-  return nextStep === "code" && hasSeenSummary ? "summary" : nextStep;
+  const isSkipped = hasSeenSummary && ["extras", "code"].includes(nextStep);
+  return isSkipped ? "summary" : nextStep;
 }
 
 /** Null when Back closes the wizard. `hasEntry` is false until the current entry is in the draft. */
@@ -56,8 +57,7 @@ export function getPreviousStep(
   hasEntry: boolean,
 ): WizardStep | null {
   if (step === "confirmation") return null;
-  if (step === "summary")
-    return hasEntry ? (steps[steps.indexOf("code") - 1] ?? null) : null;
+  if (step === "summary") return hasEntry ? "details" : null;
   if (hasSeenSummary && ["section", "code", firstEntryStep].includes(step))
     return "summary";
   return steps[steps.indexOf(step) - 1] ?? null;

@@ -74,7 +74,7 @@ test("in airplane mode, Browse shows the cached list under a banner, and Enter i
   await pressControl(/^Harbour Dance Festival ·/);
   expect(await screen.findByRole("button", { name: "Enter" })).toBeDisabled();
   expect(
-    screen.getByText("Connect to the internet to enter."),
+    screen.getByText("You’re offline. Connect to enter."),
   ).toBeOnTheScreen();
 });
 

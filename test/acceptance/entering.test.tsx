@@ -65,7 +65,7 @@ test("a 10% code on a fee of 2500 shows a total of 22.50", async () => {
   expect(await screen.findByLabelText("Total (NZD): $22.50")).toBeOnTheScreen();
 });
 
-test("17 entries and a family fee are one payment of 17600, and a further solo takes 5 taps", async () => {
+test("17 entries and a family fee are one payment of 17600, and a further solo takes 4 taps", async () => {
   const family = await arrangeFamily(server, { section: { feeMinor: 800 } });
   const { user, competition } = family;
   const soloNames = [..."ABCDEFGHIJKLM"].map(
@@ -107,11 +107,11 @@ test("17 entries and a family fee are one payment of 17600, and a further solo t
     }
     await screen.findByLabelText("Performance title");
     await tap("Continue");
-    await screen.findByText("Printed programme");
-    await tap("Continue");
   }
 
   await addEntry("Lyrical Solo", true);
+  await screen.findByText("Printed programme");
+  await tap("Continue");
   await screen.findByLabelText("Code");
   await tap("Continue");
   tap.mockClear();
@@ -128,7 +128,7 @@ test("17 entries and a family fee are one payment of 17600, and a further solo t
   await payByCard();
   await screen.findByText("17 entries confirmed");
 
-  expect(tapsPerSolo).toBe(5);
+  expect(tapsPerSolo).toBe(4);
   expect((await user.client.get("/orders")).items).toMatchObject([
     { itemCount: 17, totalMinor: 17600, paidMinor: 17600 },
   ]);

@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { getRuntime } from "@/lib/runtime";
 import {
   createEmailAddress,
   createUser,
@@ -12,7 +13,7 @@ import {
   restartApp,
   setUpServer,
 } from "./support/app";
-import { interceptRequests } from "./support/network";
+import { interceptRequests, setAirplaneMode } from "./support/network";
 
 const CONTENT_BY_TAB = {
   Browse: /^\d+ coming up$/,
@@ -99,4 +100,20 @@ test("a link to a tab that is in use returns to its first screen", async () => {
   expect(
     screen.queryByText("About", { includeHiddenElements: true }),
   ).toBeNull();
+});
+
+test("performers show offline before Account was ever opened", async () => {
+  const adapters = await launchApp(server, {
+    user: await createUser(server, "hana@example.com"),
+    url: "/inbox",
+  });
+  await screen.findByText(/^\d+ unread$/);
+  await waitFor(() =>
+    expect(getRuntime(adapters).queryClient.isFetching()).toBe(0),
+  );
+
+  setAirplaneMode(true);
+  await openTab("Account");
+
+  expect(await screen.findByText("Mia Tane")).toBeOnTheScreen();
 });

@@ -177,7 +177,7 @@ test("offline, paying is disabled with a message", async () => {
 
   setAirplaneMode(true);
 
-  await screen.findByText("You need to be online to pay.");
+  await screen.findByText("You’re offline. Connect to pay.");
   expect(screen.getByRole("button", { name: "Pay $25.00" })).toBeDisabled();
 });
 

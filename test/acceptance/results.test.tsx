@@ -124,6 +124,8 @@ test("a result that was read once opens offline after a restart", async () => {
 
   expect(await screen.findByText("Lovely musicality.")).toBeOnTheScreen();
   expect(
-    await screen.findByText("Go online to get the latest report sheet."),
+    await screen.findByText(
+      "You’re offline. Connect to get the latest report sheet.",
+    ),
   ).toBeOnTheScreen();
 });

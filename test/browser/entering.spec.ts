@@ -9,7 +9,7 @@ import { expect, test } from "./support/fixtures";
 import { clickControl, fillCard } from "./support/wizard";
 
 async function addPerformer(page, name: string) {
-  await clickControl(page, "Add a performer");
+  await clickControl(page, "Add performer");
   await page.getByLabel("Full name").pressSequentially(name);
   await clickControl(page, "Save performer");
   await expect(page.getByLabel("Full name")).toBeHidden();

@@ -80,7 +80,7 @@ test("offline, before entries open", async ({ page, context, openApp }) => {
   await captureState(page, "competition/not-open");
   await context.setOffline(true);
   await expect(
-    page.getByText("Connect to the internet to enter."),
+    page.getByText("You’re offline. Connect to enter."),
   ).toBeVisible();
   await captureState(page, "competition/offline");
   await page.getByRole("button", { name: "Back" }).click();

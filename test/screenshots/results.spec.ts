@@ -120,7 +120,7 @@ test("long names, a correction and offline", async ({
   await openApp(resultUrl, user);
   await captureText(page, /12th place/, "long-names");
   await page.context().setOffline(true);
-  await captureText(page, /Go online/, "offline");
+  await captureText(page, /Connect to get/, "offline");
 });
 
 test("guest, loading and error", async ({ page, server, openApp }) => {

@@ -38,7 +38,7 @@ test("buying", async ({ page, server, openApp }) => {
   await page.getByRole("button", { name: "Add one Child" }).click();
   await page.context().setOffline(true);
   await expect(
-    page.getByText("You need to be online to buy tickets."),
+    page.getByText("You’re offline. Connect to buy tickets."),
   ).toBeVisible();
   await captureState(page, "tickets/buy-offline");
 

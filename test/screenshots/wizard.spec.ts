@@ -109,17 +109,12 @@ test("every step", async ({ page, server, openApp }) => {
   await clickControl(page, /^Mia Tane/, "checkbox");
   await captureText(page, /Choose two/, "07-duo");
   await clickControl(page, /^Ana Tane/, "checkbox");
-  await continueThrough(
-    page,
-    "Who’s performing?",
-    "Title and details",
-    "Add extras",
-  );
+  await continueThrough(page, "Who’s performing?", "Title and details");
   await clickControl(page, "Add another entry");
   await clickControl(page, /Tap Solo/);
   await captureText(page, /This section is full/, "08-full-section");
   await clickControl(page, /^Ana Tane/, "radio");
-  await continueThrough(page, "Title and details", "Add extras");
+  await continueThrough(page, "Title and details");
   await captureText(page, "Total (NZD)", "09-summary");
 
   await clickControl(page, "Choose how to pay");
@@ -150,7 +145,7 @@ test("a draft before entries open", async ({ page, server, openApp }) => {
   await captureText(page, "Not entered yet", "15-draft-list");
   await clickControl(page, /draft entry/);
   await page.context().setOffline(true);
-  await captureText(page, /need to be online/, "16-offline");
+  await captureText(page, /Connect to (enter|pay)/, "16-offline");
   await clickControl(page, /Lyrical Solo/);
   await clickControl(page, "Remove entry");
   await captureText(page, "No entries yet", "17-empty");

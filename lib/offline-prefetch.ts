@@ -1,0 +1,12 @@
+import { useOrders } from "@/lib/orders/queries";
+import { useProfiles } from "@/lib/profiles/queries";
+import { useResultSummaries } from "@/lib/results/queries";
+import { useTickets } from "@/lib/tickets/queries";
+
+/** Keeps the account's lists stored on the phone, so that they open offline without ever having been viewed. */
+export function useOfflinePrefetch(): void {
+  useTickets();
+  useProfiles();
+  useOrders();
+  useResultSummaries();
+}
