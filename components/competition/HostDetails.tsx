@@ -6,7 +6,7 @@ import IconTile from "@/components/ui/IconTile";
 import ListRow from "@/components/ui/ListRow";
 import SectionHeading from "@/components/ui/SectionHeading";
 import Text from "@/components/ui/Text";
-import { describePaymentMethods } from "@/lib/competitions/labels";
+import { describePaymentMethods, hasAgeLimit } from "@/lib/competitions/labels";
 import type { Competition } from "@/lib/competitions/queries";
 import { formatDate, formatDateTime } from "@/lib/time";
 import { useShowToast } from "@/lib/toast";
@@ -39,9 +39,7 @@ function EntryTerms({
 }): ReactElement {
   const { currency, hostEmail, musicDueAt, sections } = competition;
   const showToast = useShowToast();
-  const hasAgeLimits = sections.some(
-    ({ minAge, maxAge }) => minAge !== null || maxAge !== null,
-  );
+  const hasAgeLimits = sections.some(hasAgeLimit);
 
   function writeToHost(): void {
     Linking.openURL(

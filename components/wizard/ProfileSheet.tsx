@@ -3,6 +3,7 @@ import ProfileForm from "@/components/profiles/ProfileForm";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import Sheet from "@/components/ui/Sheet";
 import type { Schemas } from "@/lib/api/types";
+import { hasAgeLimit } from "@/lib/competitions/labels";
 import type { Profile } from "@/lib/profiles/queries";
 import type { Wizard } from "@/lib/wizard/wizard-state";
 
@@ -44,9 +45,7 @@ export default function ProfileSheet({
         <ProfileForm
           kind={kind}
           profile={profile}
-          isBirthDateRequired={
-            section.minAge !== null || section.maxAge !== null
-          }
+          isBirthDateRequired={hasAgeLimit(section)}
           onDirtyChange={setIsDirty}
           onSaved={selectSavedProfile}
         />

@@ -1,24 +1,43 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef, type ReactElement } from "react";
+import { useEffect, useMemo, useRef, type ReactElement } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import SectionFilters from "@/components/competition/SectionFilters";
 import SectionRow from "@/components/competition/SectionRow";
 import type { BadgeProps } from "@/components/ui/Badge";
 import CardSegment from "@/components/ui/CardSegment";
+import Notice from "@/components/ui/Notice";
 import type { Schemas } from "@/lib/api/types";
+import { hasAgeLimit } from "@/lib/competitions/labels";
 import { useSectionSearch } from "@/lib/competitions/section-search";
 import { useEntries } from "@/lib/entries/queries";
 import { isEntered } from "@/lib/entries/readiness";
+import { sortProfiles } from "@/lib/profiles/profile-list";
+import { useProfiles } from "@/lib/profiles/queries";
 import { spacing } from "@/lib/theme";
+import { filterSectionsByAge } from "@/lib/wizard/age-filter";
 import type { Wizard } from "@/lib/wizard/wizard-state";
+import PerformerFilter from "./PerformerFilter";
 
 export default function SectionStep({
   wizard,
 }: {
   wizard: Wizard;
 }): ReactElement {
-  const { competition, draft, showStep } = wizard;
-  const search = useSectionSearch(competition.sections);
+  const { competition, draft, progress, showStep } = wizard;
+  const hasAgeLimits = competition.sections.some(hasAgeLimit);
+  const performers = sortProfiles(
+    (useProfiles().data ?? []).filter(
+      ({ dateOfBirth }) => dateOfBirth !== null,
+    ),
+  );
+  const dateOfBirth =
+    performers.find(({ id }) => id === progress.filterPerformerId)
+      ?.dateOfBirth ?? null;
+  const sections = useMemo(
+    () => filterSectionsByAge(competition, dateOfBirth),
+    [competition, dateOfBirth],
+  );
+  const search = useSectionSearch(sections);
   const draftSectionIds = new Set(
     draft.entries.map(({ sectionId }) => sectionId),
   );
@@ -33,7 +52,7 @@ export default function SectionStep({
   // A new search starts at the top of its results.
   useEffect(() => {
     listRef.current?.scrollToTop();
-  }, [search.kind, search.searchText]);
+  }, [search.kind, search.searchText, dateOfBirth]);
 
   function getBadge({
     id,
@@ -54,7 +73,20 @@ export default function SectionStep({
   return (
     <>
       <View style={styles.filters}>
-        <SectionFilters search={search} />
+        {hasAgeLimits && (
+          <PerformerFilter
+            performers={performers}
+            selectedId={progress.filterPerformerId}
+            onChange={(filterPerformerId) =>
+              showStep("section", { filterPerformerId })
+            }
+          />
+        )}
+        {sections.length === 0 && dateOfBirth !== null ? (
+          <Notice message="No section here is for that performer’s age." />
+        ) : (
+          <SectionFilters search={search} />
+        )}
       </View>
       <FlashList
         ref={listRef}

@@ -56,6 +56,10 @@ export function describeSection(section: Section): string {
   );
 }
 
+export function hasAgeLimit({ minAge, maxAge }: Section): boolean {
+  return minAge !== null || maxAge !== null;
+}
+
 function describeAges({ minAge, maxAge }: Section): string {
   if (minAge === null)
     return maxAge === null ? "Any age" : `Ages up to ${maxAge}`;

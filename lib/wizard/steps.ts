@@ -18,6 +18,8 @@ export interface WizardProgress {
   firstEntryStep: WizardStep;
   sectionId: string | null;
   selectedProfileIds: string[];
+  /** The performer whose age narrows the sections. It lasts from one entry to the next. */
+  filterPerformerId: string | null;
   /** Set while a profile is being added, or given its birth date. */
   profileForm: { kind: Profile["kind"]; profile?: Profile } | null;
   /** After the first summary, a further entry returns to it without asking for extras or a code. */

@@ -66,6 +66,7 @@ export function useProgressAtom(
       firstEntryStep: "section",
       sectionId: sectionId ?? null,
       selectedProfileIds: [],
+      filterPerformerId: null,
       profileForm: null,
       hasSeenSummary: hasEntries,
       orderId: draft ? draft.replacesOrderId : (heldOrder?.id ?? null),

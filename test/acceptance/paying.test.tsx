@@ -13,6 +13,7 @@ import {
 import { advanceClock, createPaidEntry } from "../support/factories";
 import {
   createTestAdapters,
+  enterText,
   launchApp,
   pressControl,
   setUpServer,
@@ -158,6 +159,17 @@ test("an issued invoice shows a reference that can be copied", async () => {
 
   const { bankReference } = await user.client.get(`/orders/${order.id}`);
   expect(setStringAsync).toHaveBeenCalledWith(bankReference);
+});
+
+test("an account with no name is asked for one with its invoice", async () => {
+  const { user } = await openPaymentSheet();
+  await pressControl(/^Bank transfer/, "radio");
+
+  await enterText("Your name (optional)", "Hana Tane");
+  await pressControl("Get an invoice");
+
+  await screen.findByText("Invoice issued");
+  expect((await user.client.get("/me")).displayName).toBe("Hana Tane");
 });
 
 test("without a card tokenizer, card is not offered", async () => {
