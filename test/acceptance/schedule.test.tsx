@@ -173,7 +173,7 @@ test("Entry Detail shows the number, time, stage and when check-in opens", async
   await launchApp(server, { user, url: `/entries/${entry.id}` });
 
   expect(await screen.findByText(`${getDayLabel(2)}, 10:00`)).toBeOnTheScreen();
-  expect(screen.getByText("No. 43 · Main stage")).toBeOnTheScreen();
+  expect(await screen.findByText("No. 43 · Main stage")).toBeOnTheScreen();
   expect(
     await screen.findByText(`Opens ${getDayLabel(2)}, 08:00`),
   ).toBeOnTheScreen();

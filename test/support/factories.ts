@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 
 type Server = { url: string };
-export type Client = ReturnType<typeof createClient>;
 export type TestUser = Awaited<ReturnType<typeof createUser>>;
 
 /** Captured at import, so that arranging data still works while a test simulates no network. */

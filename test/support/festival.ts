@@ -10,7 +10,6 @@ import {
 } from "./factories";
 
 type Server = { url: string };
-export type Festival = Awaited<ReturnType<typeof createFestival>>;
 
 /**
  * A running competition in Auckland, in which the user has entered Mia Tane. `getStart` gives

@@ -1,9 +1,8 @@
 import { getInstant } from "../clock.ts";
-import { assertNoIssues, type FieldIssue } from "../common/field-issues.ts";
 import { deleteUnlessReferenced } from "../common/foreign-keys.ts";
 import type { Context } from "../context.ts";
 import { createId } from "../database/id.ts";
-import { ApiError } from "../http/errors.ts";
+import { ApiError, assertNoIssues, type FieldIssue } from "../http/errors.ts";
 import { createPage, type Page, type PageQuery } from "../http/pagination.ts";
 import {
   deleteCompetitionRow,

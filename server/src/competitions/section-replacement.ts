@@ -1,8 +1,11 @@
 import { isDeepStrictEqual } from "node:util";
-import { assertNoIssues, type FieldIssue } from "../common/field-issues.ts";
 import type { Difference } from "../common/replacement.ts";
 import type { Context } from "../context.ts";
-import { assertWithinLimit } from "../http/errors.ts";
+import {
+  assertWithinLimit,
+  assertNoIssues,
+  type FieldIssue,
+} from "../http/errors.ts";
 import { invalidateEntrants } from "./host-service.ts";
 import {
   sectionInputSchema,

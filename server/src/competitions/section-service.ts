@@ -1,8 +1,13 @@
-import { assertNoIssues, type FieldIssue } from "../common/field-issues.ts";
 import { deleteUnlessReferenced } from "../common/foreign-keys.ts";
 import type { Context } from "../context.ts";
 import { createId } from "../database/id.ts";
-import { ApiError, assertWithinLimit, requireFound } from "../http/errors.ts";
+import {
+  ApiError,
+  assertWithinLimit,
+  requireFound,
+  assertNoIssues,
+  type FieldIssue,
+} from "../http/errors.ts";
 import { invalidateEntrants } from "./host-service.ts";
 import { findCompetition } from "./repository.ts";
 import type { Question, Section, SectionInput } from "./schemas.ts";

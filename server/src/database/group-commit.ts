@@ -7,7 +7,7 @@ const GATHER_DELAY_MS = 5;
 
 interface Task {
   /** Returns the function that settles the task's promise, for after the commit. */
-  run(): () => void;
+  runWork(): () => void;
   reject(error: unknown): void;
 }
 
@@ -24,7 +24,7 @@ export function runWithGroupCommit<Result>(
   const queue = queuesByDatabase.get(database) ?? [];
   queuesByDatabase.set(database, queue);
   return new Promise((resolve, reject) => {
-    function run(): () => void {
+    function runWork(): () => void {
       try {
         const result = database.transaction(work);
         return () => resolve(result);
@@ -35,7 +35,7 @@ export function runWithGroupCommit<Result>(
       }
     }
 
-    queue.push({ run, reject });
+    queue.push({ runWork, reject });
     if (queue.length === 1)
       setTimeout(commitNextGroup, GATHER_DELAY_MS, database, queue);
   });
@@ -45,7 +45,9 @@ function commitNextGroup(database: Database, queue: Task[]): void {
   const tasks = queue.splice(0, MAX_TASKS_PER_COMMIT);
   if (queue.length > 0) setImmediate(commitNextGroup, database, queue);
   try {
-    const settlers = database.transaction(() => tasks.map(({ run }) => run()));
+    const settlers = database.transaction(() =>
+      tasks.map(({ runWork }) => runWork()),
+    );
     for (const settle of settlers) settle();
   } catch (error) {
     for (const { reject } of tasks) reject(error);

@@ -70,7 +70,7 @@ const STATUS_BY_ERROR_CODE = {
   import_invalid: 400,
 } as const;
 
-export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
+type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
 
 export const errorSchema = z
   .object({
@@ -122,6 +122,23 @@ export function assertWithinLimit(
   );
 }
 
+export interface FieldIssue {
+  path: string;
+  message: string;
+}
+
+function createValidationError(issues: FieldIssue[]): ApiError {
+  const summary = issues.map(
+    ({ path, message }) => `${path || "input"}: ${message}`,
+  );
+  return new ApiError("validation_failed", summary.join("; "), { issues });
+}
+
+/** Reports rules that span fields in the same shape as a schema failure. */
+export function assertNoIssues(issues: FieldIssue[]): void {
+  if (issues.length > 0) throw createValidationError(issues);
+}
+
 const MAX_REPORTED_ISSUE_COUNT = 50;
 
 /** Parses client input, or throws `validation_failed` with the path of each invalid field. */
@@ -134,8 +151,5 @@ export function parseInput<Schema extends z.ZodType>(
   const issues = result.error.issues
     .slice(0, MAX_REPORTED_ISSUE_COUNT)
     .map((issue) => ({ path: issue.path.join("."), message: issue.message }));
-  const summary = issues.map(
-    ({ path, message }) => `${path || "input"}: ${message}`,
-  );
-  throw new ApiError("validation_failed", summary.join("; "), { issues });
+  throw createValidationError(issues);
 }

@@ -1,7 +1,6 @@
-import { assertNoIssues, type FieldIssue } from "../common/field-issues.ts";
 import type { Context } from "../context.ts";
 import { getOwnedFile } from "../files/service.ts";
-import { ApiError } from "../http/errors.ts";
+import { ApiError, assertNoIssues, type FieldIssue } from "../http/errors.ts";
 import type { JudgedEntry } from "./repository.ts";
 import type { ResultInput, ResultItemInput } from "./schemas.ts";
 

@@ -1,4 +1,4 @@
-import { assertNoIssues, type FieldIssue } from "../common/field-issues.ts";
+import { assertNoIssues, type FieldIssue } from "../http/errors.ts";
 import type { Competition } from "../competitions/schemas.ts";
 import { createId } from "../database/id.ts";
 import { matchStoredRecords } from "./matching.ts";

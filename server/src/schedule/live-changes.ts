@@ -1,8 +1,7 @@
-import { assertNoIssues } from "../common/field-issues.ts";
 import type { Competition } from "../competitions/schemas.ts";
 import { getHostCompetition } from "../competitions/service.ts";
 import type { Context } from "../context.ts";
-import { requireFound } from "../http/errors.ts";
+import { requireFound, assertNoIssues } from "../http/errors.ts";
 import { invalidateCheckInWindows } from "./check-in.ts";
 import {
   scheduleUpdateEventSchema,

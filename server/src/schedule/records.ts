@@ -1,4 +1,4 @@
-import type { FieldIssue } from "../common/field-issues.ts";
+import type { FieldIssue } from "../http/errors.ts";
 import { addCalendarDays } from "../common/time.ts";
 import type { Competition } from "../competitions/schemas.ts";
 import { getVenueDate } from "../http/format.ts";

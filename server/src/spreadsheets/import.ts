@@ -1,8 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 import type { z } from "zod";
-import type { FieldIssue } from "../common/field-issues.ts";
 import type { Difference } from "../common/replacement.ts";
-import { ApiError } from "../http/errors.ts";
+import { ApiError, type FieldIssue } from "../http/errors.ts";
 import {
   createFileError,
   createImportError,

@@ -16,7 +16,7 @@ function createSigningKey(kid: string) {
   return { kid, ...generateKeyPairSync("rsa", { modulusLength: 2048 }) };
 }
 
-export const FIRST_KEY = createSigningKey("first");
+const FIRST_KEY = createSigningKey("first");
 export const SECOND_KEY = createSigningKey("second");
 export const APPLE_TEAM_KEY = generateKeyPairSync("ec", {
   namedCurve: "P-256",
