@@ -19,6 +19,7 @@ import { useEntries } from "@/lib/entries/queries";
 import { createEntrySearch } from "@/lib/my-comps/entry-search";
 import { filterByProfile, summariseEntries } from "@/lib/my-comps/season";
 import { usePullToRefresh } from "@/lib/pull-to-refresh";
+import { useLiveResults } from "@/lib/results/queries";
 import { useSchedule } from "@/lib/schedule/hooks";
 import { findPerformances } from "@/lib/schedule/own-items";
 import { spacing } from "@/lib/theme";
@@ -44,7 +45,12 @@ export default function MyEntriesScreen(): ReactElement {
       ),
     [entriesQuery.data, profileId, competitionId],
   );
-  const competitionDetails = useCompetition(competitionId).data;
+  const { data: competitionDetails, refetch: refetchCompetition } =
+    useCompetition(competitionId);
+  useLiveResults(
+    competitionDetails?.hasPublicResults ? undefined : competitionId,
+    refetchCompetition,
+  );
   const scheduleItems = useSchedule(competitionId).data?.items;
   const performances = useMemo(
     () => findPerformances(scheduleItems ?? [], entries),

@@ -1,7 +1,9 @@
 import { useAtom } from "jotai";
 import { useEffect, type ReactElement } from "react";
 import { AccessibilityInfo, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsSheetOpen } from "@/lib/open-sheets";
 import {
   createThemedStyles,
   MIN_TOUCH_SIZE,
@@ -20,6 +22,8 @@ export default function Toast(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useAtom(toastAtom);
+  const isSheetOpen = useIsSheetOpen();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   useEffect(() => {
     if (!toast) return;
@@ -30,19 +34,19 @@ export default function Toast(): ReactElement | null {
 
   if (!toast) return null;
 
+  // At the bottom it would cover a sheet's buttons, or be covered by the keyboard.
+  const position =
+    isSheetOpen || isKeyboardVisible
+      ? { top: insets.top + spacing.sm }
+      : { bottom: insets.bottom + TAB_BAR_CLEARANCE };
+
   function runAction(): void {
     setToast(null);
     toast?.action?.onPress();
   }
 
   return (
-    <View
-      style={[
-        styles.toast,
-        !toast.action && styles.passive,
-        { bottom: insets.bottom + TAB_BAR_CLEARANCE },
-      ]}
-    >
+    <View style={[styles.toast, !toast.action && styles.passive, position]}>
       <Text variant="label" color="background" style={styles.message}>
         {toast.message}
       </Text>

@@ -3,9 +3,6 @@ import Chip from "@/components/ui/Chip";
 import ChipRow from "@/components/ui/ChipRow";
 import type { Profile } from "@/lib/profiles/queries";
 
-/** More chips than this are slower to scan than the sections are to search. */
-const MAX_CHIP_COUNT = 20;
-
 interface PerformerFilterProps {
   performers: Profile[];
   /** Null shows every section. */
@@ -18,8 +15,7 @@ export default function PerformerFilter({
   selectedId,
   onChange,
 }: PerformerFilterProps): ReactElement | null {
-  if (performers.length === 0 || performers.length > MAX_CHIP_COUNT)
-    return null;
+  if (performers.length === 0) return null;
   return (
     <ChipRow>
       {performers.map(({ id, name }) => (

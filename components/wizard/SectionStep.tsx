@@ -7,14 +7,15 @@ import type { BadgeProps } from "@/components/ui/Badge";
 import CardSegment from "@/components/ui/CardSegment";
 import Notice from "@/components/ui/Notice";
 import type { Schemas } from "@/lib/api/types";
-import { hasAgeLimit } from "@/lib/competitions/labels";
 import { useSectionSearch } from "@/lib/competitions/section-search";
 import { useEntries } from "@/lib/entries/queries";
 import { isEntered } from "@/lib/entries/readiness";
-import { sortProfiles } from "@/lib/profiles/profile-list";
 import { useProfiles } from "@/lib/profiles/queries";
 import { spacing } from "@/lib/theme";
-import { filterSectionsByAge } from "@/lib/wizard/age-filter";
+import {
+  filterSectionsByAge,
+  listFilterPerformers,
+} from "@/lib/wizard/age-filter";
 import type { Wizard } from "@/lib/wizard/wizard-state";
 import PerformerFilter from "./PerformerFilter";
 
@@ -24,11 +25,9 @@ export default function SectionStep({
   wizard: Wizard;
 }): ReactElement {
   const { competition, draft, progress, showStep } = wizard;
-  const hasAgeLimits = competition.sections.some(hasAgeLimit);
-  const performers = sortProfiles(
-    (useProfiles().data ?? []).filter(
-      ({ dateOfBirth }) => dateOfBirth !== null,
-    ),
+  const performers = listFilterPerformers(
+    competition,
+    useProfiles().data ?? [],
   );
   const dateOfBirth =
     performers.find(({ id }) => id === progress.filterPerformerId)
@@ -73,15 +72,13 @@ export default function SectionStep({
   return (
     <>
       <View style={styles.filters}>
-        {hasAgeLimits && (
-          <PerformerFilter
-            performers={performers}
-            selectedId={progress.filterPerformerId}
-            onChange={(filterPerformerId) =>
-              showStep("section", { filterPerformerId })
-            }
-          />
-        )}
+        <PerformerFilter
+          performers={performers}
+          selectedId={progress.filterPerformerId}
+          onChange={(filterPerformerId) =>
+            showStep("section", { filterPerformerId })
+          }
+        />
         {sections.length === 0 && dateOfBirth !== null ? (
           <Notice message="No section here is for that performer’s age." />
         ) : (

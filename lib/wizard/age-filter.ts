@@ -1,6 +1,12 @@
 import type { Schemas } from "@/lib/api/types";
+import { hasAgeLimit } from "@/lib/competitions/labels";
 import type { Competition } from "@/lib/competitions/queries";
 import { calculateAge } from "@/lib/profiles/birth-date";
+import { sortProfiles } from "@/lib/profiles/profile-list";
+import type { Profile } from "@/lib/profiles/queries";
+
+/** More performers than this are slower to scan than the sections are to search. */
+const MAX_PERFORMER_COUNT = 20;
 
 type AgeLimits = Pick<
   Schemas["Section"],
@@ -26,4 +32,15 @@ export function filterSectionsByAge(
   if (dateOfBirth === null) return sections;
   const age = calculateAge(dateOfBirth, ageReferenceDate ?? startDate);
   return sections.filter((section) => canAdmitAge(section, age));
+}
+
+/** The performers by whose age the sections can be narrowed. */
+export function listFilterPerformers(
+  { sections }: Competition,
+  profiles: Profile[],
+): Profile[] {
+  const performers = profiles.filter(({ dateOfBirth }) => dateOfBirth !== null);
+  const isUseful =
+    sections.some(hasAgeLimit) && performers.length <= MAX_PERFORMER_COUNT;
+  return isUseful ? sortProfiles(performers) : [];
 }
