@@ -1,7 +1,7 @@
 import Constants from "expo-constants";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
-import ProfileSummary from "@/components/profiles/ProfileSummary";
+import ProfilesCard from "@/components/profiles/ProfilesCard";
 import Button from "@/components/ui/Button";
 import CardList from "@/components/ui/CardList";
 import ConfirmSheet from "@/components/ui/ConfirmSheet";
@@ -82,7 +82,7 @@ function SignedInContent(): ReactElement {
         isInline
         skeleton={<ListSkeleton rowCount={3} />}
       >
-        {(profiles) => <ProfileSummary profiles={profiles} />}
+        {(profiles) => <ProfilesCard profiles={profiles} />}
       </QueryBoundary>
 
       <SectionHeading title="Purchases" />

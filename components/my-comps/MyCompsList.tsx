@@ -25,7 +25,7 @@ import { spacing } from "@/lib/theme";
 import AttentionRow from "./AttentionRow";
 import MyCompsHeader from "./MyCompsHeader";
 import ProfileSelector from "./ProfileSelector";
-import { CompetitionRow, EmptyProfileRow } from "./SeasonRows";
+import { SeasonCompetitionRow, EmptyProfileRow } from "./SeasonRows";
 
 export default function MyCompsList({
   entries,
@@ -104,7 +104,11 @@ export default function MyCompsList({
           />
         )}
         {row.type === "competition" && (
-          <CompetitionRow group={row.group} profileId={profileId} now={now} />
+          <SeasonCompetitionRow
+            group={row.group}
+            profileId={profileId}
+            now={now}
+          />
         )}
         {row.type === "emptyProfile" && (
           <EmptyProfileRow profile={row.profile} />

@@ -13,17 +13,17 @@ import {
 } from "@/lib/my-comps/season";
 import { formatDateRange } from "@/lib/time";
 
-interface CompetitionRowProps {
+interface SeasonCompetitionRowProps {
   group: CompetitionEntries;
   profileId: string | null;
   now: number;
 }
 
-export function CompetitionRow({
+export function SeasonCompetitionRow({
   group,
   profileId,
   now,
-}: CompetitionRowProps): ReactElement {
+}: SeasonCompetitionRowProps): ReactElement {
   const { id, name, startDate, endDate } = group.competition;
   return (
     <ListRow

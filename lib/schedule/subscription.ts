@@ -91,12 +91,12 @@ function startSubscription(
         () => false,
       );
     isFetching = false;
-    if (isFetched) return synchronise();
+    if (isFetched) return refetchIfBehind();
     requiredRevision = UNKNOWN_REVISION;
-    if (!isStopped) retryTimer = setTimeout(synchronise, RETRY_DELAY_MS);
+    if (!isStopped) retryTimer = setTimeout(refetchIfBehind, RETRY_DELAY_MS);
   }
 
-  function synchronise(): void {
+  function refetchIfBehind(): void {
     clearTimeout(retryTimer);
     if (isBehind() && !isFetching && !isStopped) void fetchSchedule();
     else publishStatus();
@@ -104,7 +104,7 @@ function startSubscription(
 
   function requireRevision(revision: number): void {
     requiredRevision = Math.max(requiredRevision, revision);
-    synchronise();
+    refetchIfBehind();
   }
 
   /** Only the next revision is applied. An earlier one is a duplicate, and a later one follows a gap. */
@@ -151,7 +151,7 @@ function startSubscription(
     if (isFocused) requireRevision(UNKNOWN_REVISION);
   });
   // A connected socket fetches on joining. Without one, HTTP can still bring a newer copy.
-  if (!liveConnection.socket.connected) synchronise();
+  if (!liveConnection.socket.connected) refetchIfBehind();
 
   return () => {
     for (const [eventName, listener] of listeners)

@@ -16,7 +16,7 @@ function openNewProfile(kind: Profile["kind"]): void {
 }
 
 /** The first few profiles, and the actions that add one. */
-export default function ProfileSummary({
+export default function ProfilesCard({
   profiles,
 }: {
   profiles: Profile[];
