@@ -50,6 +50,10 @@ export async function startSmtpInbox(): Promise<SmtpInbox> {
       }, callback);
     },
   });
+  // A client that resets its connection is reported here, and an unhandled event ends the process.
+  smtpServer.on("error", (error) =>
+    console.warn(`SMTP inbox: ${error.message}`),
+  );
   const listener = smtpServer.listen(0, "127.0.0.1");
   await once(listener, "listening");
 
