@@ -9,7 +9,11 @@ import { createSmtpMailer } from "./mail/mailer.ts";
 import { invoiceOnlyGateway } from "./payments/invoice-only-gateway.ts";
 
 const config = loadConfigOrExit();
-const logger = pino({ level: config.logLevel }, destination({ sync: false }));
+// Buffered, so that a burst of requests shares one write.
+const logger = pino(
+  { level: config.logLevel },
+  destination({ sync: false, minLength: 16_000, periodicFlush: 250 }),
+);
 const { app, context } = createApp({
   config,
   logger,

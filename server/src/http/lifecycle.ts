@@ -6,6 +6,8 @@ import type { Context } from "../context.ts";
 const CONNECTION_BACKLOG = 4096;
 /** A 50 MB upload on theatre Wi-Fi takes longer than Node's default of 5 minutes. */
 const REQUEST_TIMEOUT_MS = 30 * 60_000;
+/** Longer than a proxy's usual idle timeout, so that it never sends a request on a closing connection. */
+const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 const SHUTDOWN_GRACE_MS = 10_000;
 
 export async function startServer(
@@ -14,7 +16,10 @@ export async function startServer(
   host?: string,
 ): Promise<Server> {
   const httpServer = createServer(
-    { requestTimeout: REQUEST_TIMEOUT_MS },
+    {
+      requestTimeout: REQUEST_TIMEOUT_MS,
+      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+    },
     listener,
   );
   context.realtime.attach(httpServer);
