@@ -6,8 +6,18 @@ import {
 } from "react-native";
 import { typography, useColors, type ColorName } from "@/lib/theme";
 
+type Variant = keyof typeof typography;
+
+/** Large type grows less than body text, as it does in both platforms' own type scales. */
+const MAX_SCALE_BY_VARIANT: Partial<Record<Variant, number>> = {
+  display: 1.3,
+  headline: 1.4,
+  title: 1.6,
+  heading: 1.8,
+};
+
 interface TextProps extends NativeTextProps {
-  variant?: keyof typeof typography;
+  variant?: Variant;
   color?: ColorName;
   /** Equal-width digits, for times and money. */
   isTabular?: boolean;
@@ -25,7 +35,7 @@ export default function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? 2}
       {...props}
       style={[
         typography[variant],

@@ -33,7 +33,12 @@ test("an emailed code deletes the account", async ({ page, server }) => {
   await expect(user.client.get("/me")).rejects.toThrow("401");
 });
 
-test("an address without an account is told so", async ({ page, server }) => {
+test("an address without an account is told so", async ({
+  page,
+  server,
+  allowHttpError,
+}) => {
+  allowHttpError(404, /account-deletions$/);
   const email = createEmailAddress();
   await requestCode(page, server, email);
 

@@ -68,7 +68,8 @@ test("a dropped file is uploaded", async ({ page, server }) => {
   );
 });
 
-test("a refusal gives the reason", async ({ page, server }) => {
+test("a refusal gives the reason", async ({ page, server, allowHttpError }) => {
+  allowHttpError(400, /files$/);
   await openUploadCard(page, server);
 
   await chooseMusic(page, getUploadFixturePath("not-audio/text.mp3"));
@@ -90,7 +91,8 @@ test("an upload shows its progress and can be cancelled", async ({
   await expect(page.getByRole("status")).toHaveText("Upload cancelled.");
 });
 
-test("a wrong code is refused", async ({ page, server }) => {
+test("a wrong code is refused", async ({ page, server, allowHttpError }) => {
+  allowHttpError(404, /pairing\/000000$/);
   await enterCode(page, server, "000000");
 
   await expect(page.getByRole("alert")).toContainText("That code isn’t right");

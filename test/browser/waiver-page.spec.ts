@@ -67,7 +67,9 @@ test("a used link says that the waiver is already signed", async ({
 test("a link that is replaced while open says that it no longer works", async ({
   page,
   server,
+  allowHttpError,
 }) => {
+  allowHttpError(404, /\/waivers\//);
   const solo = await openWaiverPage(page, server);
   await requestWaiverLink(server, solo);
 

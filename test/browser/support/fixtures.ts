@@ -8,9 +8,11 @@ import { startAppHost } from "./app-host";
 
 export { expect };
 
-/** Chromium logs this for every refused or offline request, which many tests cause on purpose. */
-const NETWORK_FAILURE_PATTERN =
-  /Failed to load resource|WebSocket connection to/;
+/** Chromium logs these after `context.setOffline` and `route.abort`. A CORS failure logs a second error. */
+const PROVOKED_FAILURE_PATTERN = /net::ERR_(INTERNET_DISCONNECTED|FAILED)$/;
+
+/** Declares a refusal that the test provokes, which Chromium logs as a console error. */
+type AllowHttpError = (status: number, urlPattern: RegExp) => void;
 
 type OpenApp = (
   url?: string,
@@ -18,7 +20,7 @@ type OpenApp = (
 ) => Promise<void>;
 
 export const test = baseTest.extend<
-  { openApp: OpenApp },
+  { allowHttpError: AllowHttpError; openApp: OpenApp },
   { hasDemoData: boolean; server: ServerProcess; appUrl: string }
 >({
   hasDemoData: [false, { option: true, scope: "worker" }],
@@ -42,19 +44,38 @@ export const test = baseTest.extend<
     { scope: "worker" },
   ],
 
-  /** Opens the app with empty storage, and fails the test if the console shows an error. */
-  async openApp({ page, server, appUrl }, provide) {
-    const consoleErrors: string[] = [];
-    page.on("pageerror", (error) =>
-      consoleErrors.push(error.stack ?? error.message),
-    );
-    page.on("console", (message) => {
-      const isUnexpected =
-        message.type() === "error" &&
-        !NETWORK_FAILURE_PATTERN.test(message.text());
-      if (isUnexpected) consoleErrors.push(message.text());
-    });
+  /** Fails every test whose console shows an error that the test did not provoke. */
+  allowHttpError: [
+    async ({ context }, provide) => {
+      const allowedErrors: { status: number; urlPattern: RegExp }[] = [];
+      const consoleErrors: string[] = [];
+      context.on("weberror", (event) =>
+        consoleErrors.push(event.error().stack),
+      );
+      context.on("console", (message) => {
+        const text = message.text();
+        const { url } = message.location();
+        const isProvoked =
+          PROVOKED_FAILURE_PATTERN.test(text) ||
+          allowedErrors.some(
+            ({ status, urlPattern }) =>
+              text.includes(`status of ${status}`) && urlPattern.test(url),
+          );
+        if (message.type() === "error" && !isProvoked)
+          consoleErrors.push(`${text} at ${url}`);
+      });
 
+      await provide((status, urlPattern) => {
+        allowedErrors.push({ status, urlPattern });
+      });
+
+      expect(consoleErrors).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  /** Opens the app with empty storage. */
+  async openApp({ page, server, appUrl }, provide) {
     await provide(async (url = "/", user) => {
       const storedValues = {
         "server-url": server.url,
@@ -71,8 +92,6 @@ export const test = baseTest.extend<
       }, storedValues);
       await page.goto(appUrl + url);
     });
-
-    expect(consoleErrors).toEqual([]);
   },
 });
 
