@@ -1,6 +1,6 @@
 import { useOrders } from "@/lib/orders/queries";
 import { useProfiles } from "@/lib/profiles/queries";
-import { useResultSummaries } from "@/lib/results/queries";
+import { useResultSync } from "@/lib/results/sync";
 import { useTickets } from "@/lib/tickets/queries";
 
 /** Keeps the account's lists stored on the phone, so that they open offline without ever having been viewed. */
@@ -8,5 +8,5 @@ export function useOfflinePrefetch(): void {
   useTickets();
   useProfiles();
   useOrders();
-  useResultSummaries();
+  useResultSync();
 }

@@ -16,9 +16,10 @@ import {
   hasUnsavedTitle,
   useUnsavedEdits,
 } from "@/lib/entries/unsaved-edits";
-import { MAX_FREE_TEXT_LENGTH, MAX_NAME_LENGTH } from "@/lib/limits";
+import { MAX_NAME_LENGTH } from "@/lib/limits";
 import { joinParts } from "@/lib/text";
 import { useShowToast } from "@/lib/toast";
+import AnswerField from "./AnswerField";
 
 interface EditEntrySheetProps {
   entry: Entry;
@@ -96,28 +97,29 @@ function EntryForm({
           maxLength={MAX_NAME_LENGTH}
           enterKeyHint="done"
         />
-        {entry.section.questions.map(({ id, text, required }) => (
-          <TextField
-            key={id}
-            label={required ? text : `${text} (optional)`}
-            value={edits.answers?.[id] ?? entry.answers[id] ?? ""}
-            onChangeText={(answer) =>
+        {entry.section.questions.map((question) => (
+          <AnswerField
+            key={question.id}
+            entry={entry}
+            question={question}
+            value={
+              edits.answers?.[question.id] ?? entry.answers[question.id] ?? ""
+            }
+            onChange={(answer) =>
               setEdits({
                 ...edits,
-                answers: { ...edits.answers, [id]: answer },
+                answers: { ...edits.answers, [question.id]: answer },
               })
             }
-            readOnly={
+            isReadOnly={
               !canAddAnswers ||
-              (!entry.isEditable && Boolean(entry.answers[id]))
+              (!entry.isEditable && Boolean(entry.answers[question.id]))
             }
-            autoFocus={
+            isFocused={
               canAddAnswers &&
               focus === "questions" &&
-              id === focusedQuestion?.id
+              question === focusedQuestion
             }
-            maxLength={MAX_FREE_TEXT_LENGTH}
-            multiline
           />
         ))}
         <ErrorNotice error={edit.error} />

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import AddExtrasSheet from "@/components/orders/AddExtrasSheet";
-import FileSheet from "@/components/uploads/FileSheet";
+import FileSheet, { type FileSheetProps } from "@/components/uploads/FileSheet";
 import WaiverSheet from "@/components/waivers/WaiverSheet";
 import { useEntry } from "@/lib/entries/queries";
 import type { SlotPurpose } from "@/lib/uploads/slots";
@@ -10,7 +10,7 @@ import WithdrawSheet from "./WithdrawSheet";
 export type EntryTask =
   SlotPurpose | "title" | "questions" | "waiver" | "extras" | "withdrawal";
 
-interface EntryTaskSheetProps {
+interface EntryTaskSheetProps extends Pick<FileSheetProps, "remainingTracks"> {
   entryId: string;
   task: EntryTask;
   onClose(): void;
@@ -20,6 +20,7 @@ interface EntryTaskSheetProps {
 export default function EntryTaskSheet({
   entryId,
   task,
+  remainingTracks,
   onClose,
 }: EntryTaskSheetProps): ReactElement | null {
   const entry = useEntry(entryId).data;
@@ -27,7 +28,14 @@ export default function EntryTaskSheet({
   switch (task) {
     case "music":
     case "sheet_music":
-      return <FileSheet entry={entry} purpose={task} onClose={onClose} />;
+      return (
+        <FileSheet
+          entry={entry}
+          purpose={task}
+          remainingTracks={remainingTracks}
+          onClose={onClose}
+        />
+      );
     case "title":
     case "questions":
       return <EditEntrySheet entry={entry} focus={task} onClose={onClose} />;

@@ -79,9 +79,9 @@ export default function SwipeRow({
     .onBegin(() => isSwipe.set(false))
     .onStart(() => isSwipe.set(true))
     .onUpdate(({ translationX }) => {
-      const wasArmed = Math.abs(offset.get()) > TRIGGER_DISTANCE;
-      const isArmed = Math.abs(translationX) > TRIGGER_DISTANCE;
-      if (isArmed !== wasArmed) scheduleOnRN(playHaptic);
+      const wasPastThreshold = Math.abs(offset.get()) > TRIGGER_DISTANCE;
+      const isPastThreshold = Math.abs(translationX) > TRIGGER_DISTANCE;
+      if (isPastThreshold !== wasPastThreshold) scheduleOnRN(playHaptic);
       offset.set(translationX);
     })
     .onEnd(({ translationX }, isCompleted) => {

@@ -20,7 +20,7 @@ export default function CountdownCard({
   now: number;
 }): ReactElement {
   const { competition, entries } = group;
-  const { overline, figure, unit } = describeCountdown(competition, now);
+  const { overline, headline, unit } = describeCountdown(competition, now);
 
   return (
     <Touchable
@@ -36,7 +36,7 @@ export default function CountdownCard({
             color="onHighlight"
             maxFontSizeMultiplier={1.4}
           >
-            {figure}
+            {headline}
           </Text>
           <Text variant="subheading" color="onHighlight">
             {unit}

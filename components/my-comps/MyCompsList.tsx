@@ -3,10 +3,6 @@ import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import EntryTaskSheet, {
-  type EntryTask,
-} from "@/components/entry/EntryTaskSheet";
-import PaymentSheet from "@/components/orders/PaymentSheet";
 import SeasonResults from "@/components/results/SeasonResults";
 import Button from "@/components/ui/Button";
 import CardSegment from "@/components/ui/CardSegment";
@@ -23,6 +19,7 @@ import { useProfiles } from "@/lib/profiles/queries";
 import { usePullToRefresh } from "@/lib/pull-to-refresh";
 import { spacing } from "@/lib/theme";
 import AttentionRow from "./AttentionRow";
+import AttentionSheet, { type SheetItem } from "./AttentionSheet";
 import MyCompsHeader from "./MyCompsHeader";
 import ProfileSelector from "./ProfileSelector";
 import { SeasonCompetitionRow, EmptyProfileRow } from "./SeasonRows";
@@ -38,12 +35,8 @@ export default function MyCompsList({
   const attentionItems = useAttentionItems().data;
   const profiles = useProfiles().data;
   const [isExpanded, setIsExpanded] = useState(false);
-  const [chosenProfileId, setProfileId] = useState<string | null>(null);
-  const [openTask, setOpenTask] = useState<{
-    entryId: string;
-    task: EntryTask;
-  } | null>(null);
-  const [payingOrderId, setPayingOrderId] = useState<string | null>(null);
+  const [chosenProfileId, setChosenProfileId] = useState<string | null>(null);
+  const [sheetItem, setSheetItem] = useState<SheetItem | null>(null);
   const pullToRefresh = usePullToRefresh(() =>
     queryClient.refetchQueries({ queryKey: ["user"], type: "active" }),
   );
@@ -61,10 +54,9 @@ export default function MyCompsList({
 
   function openItem(item: AttentionItem): void {
     if (item.kind === "invite") return router.push(`/entries/${item.entryId}`);
-    if (item.kind !== "payment")
-      return setOpenTask({ entryId: item.entryId, task: item.kind });
-    if (item.invoiceNumber) return router.push(`/orders/${item.orderId}`);
-    setPayingOrderId(item.orderId);
+    if (item.kind === "payment" && item.invoiceNumber)
+      return router.push(`/orders/${item.orderId}`);
+    setSheetItem(item);
   }
 
   function renderRow({ item: row }: { item: MyCompsRow }): ReactElement {
@@ -76,7 +68,7 @@ export default function MyCompsList({
             <ProfileSelector
               profiles={profiles ?? []}
               profileId={profileId}
-              onChange={setProfileId}
+              onChange={setChosenProfileId}
             />
           )}
         </View>
@@ -131,14 +123,11 @@ export default function MyCompsList({
         ListFooterComponentStyle={styles.footer}
         contentContainerStyle={styles.content}
       />
-      {payingOrderId && (
-        <PaymentSheet
-          orderId={payingOrderId}
-          onClose={() => setPayingOrderId(null)}
+      {sheetItem && (
+        <AttentionSheet
+          initialItem={sheetItem}
+          onClose={() => setSheetItem(null)}
         />
-      )}
-      {openTask && (
-        <EntryTaskSheet {...openTask} onClose={() => setOpenTask(null)} />
       )}
     </>
   );

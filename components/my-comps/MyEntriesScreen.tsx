@@ -37,7 +37,7 @@ export default function MyEntriesScreen(): ReactElement {
   const entriesQuery = useEntries();
   const pullToRefresh = usePullToRefresh(entriesQuery.refetch);
   const now = useNow();
-  const [query, setQuery] = useState("");
+  const [searchText, setSearchText] = useState("");
   const entries = useMemo(
     () =>
       filterByProfile(entriesQuery.data ?? [], profileId ?? null).filter(
@@ -60,7 +60,10 @@ export default function MyEntriesScreen(): ReactElement {
     () => createEntrySearch(entries, performances),
     [entries, performances],
   );
-  const matches = useMemo(() => searchEntries(query), [searchEntries, query]);
+  const matches = useMemo(
+    () => searchEntries(searchText),
+    [searchEntries, searchText],
+  );
   const competition = entries[0]?.competition;
   const profileName = entries
     .flatMap((entry) => [...entry.profiles, ...entry.performers])
@@ -92,8 +95,8 @@ export default function MyEntriesScreen(): ReactElement {
       {entries.length >= MIN_SEARCHABLE_ENTRY_COUNT && (
         <SearchField
           label="Search by name, title or section"
-          value={query}
-          onChangeText={setQuery}
+          value={searchText}
+          onChangeText={setSearchText}
         />
       )}
     </View>
@@ -107,7 +110,7 @@ export default function MyEntriesScreen(): ReactElement {
       <Button
         label="Clear search"
         variant="secondary"
-        onPress={() => setQuery("")}
+        onPress={() => setSearchText("")}
       />
     </EmptyState>
   ) : (

@@ -91,19 +91,19 @@ function ProfileOptions({
   profileId,
   onChange,
 }: ProfileSelectorProps): ReactElement {
-  const [query, setQuery] = useState("");
-  const matches = searchProfiles(sortProfiles(profiles), query).map(
+  const [searchText, setSearchText] = useState("");
+  const matches = searchProfiles(sortProfiles(profiles), searchText).map(
     ({ id, name }) => ({ value: id, label: name }),
   );
-  const options = query ? matches : [EVERYONE, ...matches];
+  const options = searchText ? matches : [EVERYONE, ...matches];
 
   return (
     <>
       <View style={styles.search}>
         <SearchField
           label="Search performers and groups"
-          value={query}
-          onChangeText={setQuery}
+          value={searchText}
+          onChangeText={setSearchText}
         />
       </View>
       <FlashList

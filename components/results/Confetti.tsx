@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from "react-native-reanimated";
-import { MEDAL_FINISHES } from "./Medal";
+import { MEDAL_PALETTES } from "./Medal";
 
 const PIECE_COUNT = 36;
 const DURATION_MS = 2600;
@@ -15,10 +15,10 @@ const FALL_DISTANCE = 170;
 /** Spreads any number of pieces evenly around a circle, with no random source. */
 const GOLDEN_ANGLE = 2.39996;
 const PIECE_COLORS = [
-  MEDAL_FINISHES.gold.dark,
-  MEDAL_FINISHES.silver.light,
-  MEDAL_FINISHES.enamel.dark,
-  MEDAL_FINISHES.gold.light,
+  MEDAL_PALETTES.gold.dark,
+  MEDAL_PALETTES.silver.light,
+  MEDAL_PALETTES.blue.dark,
+  MEDAL_PALETTES.gold.light,
 ];
 
 function ConfettiPiece({

@@ -17,12 +17,12 @@ export default function EntryResultRow({
 }: {
   entryId: string;
 }): ReactElement {
-  const performance = useEntryResult(entryId).data;
-  const result = performance?.result;
+  const entryResult = useEntryResult(entryId).data;
+  const result = entryResult?.result;
   return (
     <ListRow
       title="Results"
-      subtitle={performance && describeResult(performance)}
+      subtitle={entryResult && describeResult(entryResult)}
       leading={
         result ? (
           <Medal placing={result.placing} size={36} />

@@ -19,12 +19,12 @@ import ShareResultButton from "./ShareResultButton";
 import UnreleasedResults from "./UnreleasedResults";
 
 function EntryResultContent({
-  performance,
+  entryResult,
 }: {
-  performance: EntryResult;
+  entryResult: EntryResult;
 }): ReactElement {
   const { releasedAt, result, competitionId, sectionId, sectionName } =
-    performance;
+    entryResult;
   if (!releasedAt) {
     return (
       <UnreleasedResults
@@ -35,7 +35,7 @@ function EntryResultContent({
   return (
     <>
       {result ? (
-        <ReleasedResult performance={performance} result={result} />
+        <ReleasedResult entryResult={entryResult} result={result} />
       ) : (
         <EmptyState
           icon="document"
@@ -68,7 +68,7 @@ export default function EntryResultScreen(): ReactElement {
       title="Results"
       subtitle={data && joinParts(formatList(data.profileNames), data.title)}
       query={query}
-      actions={data && <ShareResultButton performance={data} />}
+      actions={data && <ShareResultButton entryResult={data} />}
     >
       <QueryBoundary
         query={query}
@@ -79,9 +79,9 @@ export default function EntryResultScreen(): ReactElement {
           </>
         }
       >
-        {(performance) => (
+        {(entryResult) => (
           <ScrollContent onRefresh={query.refetch}>
-            <EntryResultContent performance={performance} />
+            <EntryResultContent entryResult={entryResult} />
           </ScrollContent>
         )}
       </QueryBoundary>

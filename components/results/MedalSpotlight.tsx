@@ -6,10 +6,10 @@ import Animated, {
   withSpring,
 } from "react-native-reanimated";
 import Svg, { Circle, Path } from "react-native-svg";
-import { useFirstReveal } from "@/lib/results/celebration";
+import { useFirstReveal } from "@/lib/results/first-reveal";
 import { useColors } from "@/lib/theme";
 import Confetti from "./Confetti";
-import Medal, { MEDAL_FINISHES } from "./Medal";
+import Medal, { MEDAL_PALETTES } from "./Medal";
 
 const WIDTH = 240;
 const HEIGHT = 152;
@@ -22,8 +22,8 @@ const SPARKLES = [
 ];
 
 function getSparklePath({ x, y, radius }: (typeof SPARKLES)[number]): string {
-  const centre = `Q${x} ${y}`;
-  return `M${x} ${y - radius}${centre} ${x + radius} ${y}${centre} ${x} ${y + radius}${centre} ${x - radius} ${y}${centre} ${x} ${y - radius}Z`;
+  const control = `Q${x} ${y}`;
+  return `M${x} ${y - radius}${control} ${x + radius} ${y}${control} ${x} ${y + radius}${control} ${x - radius} ${y}${control} ${x} ${y - radius}Z`;
 }
 
 /** The large medal. It springs in with confetti the first time that the result is shown. */
@@ -64,7 +64,7 @@ export default function MedalSpotlight({
         />
         <Path
           d={SPARKLES.map(getSparklePath).join("")}
-          fill={MEDAL_FINISHES.gold.light}
+          fill={MEDAL_PALETTES.gold.light}
         />
       </Svg>
       {isFirstReveal && <Confetti />}

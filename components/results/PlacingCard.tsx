@@ -9,10 +9,10 @@ import { spacing } from "@/lib/theme";
 import MedalSpotlight from "./MedalSpotlight";
 
 export default function PlacingCard({
-  performance,
+  entryResult,
   result,
 }: {
-  performance: EntryResult;
+  entryResult: EntryResult;
   result: Result;
 }): ReactElement {
   const {
@@ -21,7 +21,7 @@ export default function PlacingCard({
     profileNames,
     sectionName,
     competitorCount,
-  } = performance;
+  } = entryResult;
   const isAmongOthers = result.placing !== null && competitorCount > 1;
   const unplacedHeadline =
     result.awards.length > 0 ? "Award winner" : "Well done";

@@ -1,12 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
-import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Button from "@/components/ui/Button";
 import EmptyState from "@/components/ui/EmptyState";
 import SearchField from "@/components/ui/SearchField";
 import { usePullToRefresh } from "@/lib/pull-to-refresh";
-import { buildPlacingRows } from "@/lib/results/placing-rows";
+import { createPlacingSearch } from "@/lib/results/placing-rows";
 import {
   useResultSummaries,
   type SectionPlacings,
@@ -32,21 +32,21 @@ export default function PlacingList({
   onRefresh,
 }: PlacingListProps): ReactElement {
   const [searchText, setSearchText] = useState("");
-  const deferredSearchText = useDeferredValue(searchText);
   const summaries = useResultSummaries().data;
   const pullToRefresh = usePullToRefresh(onRefresh);
-  const rows = useMemo(() => {
+  const searchPlacings = useMemo(() => {
     const ownSummaries =
       summaries?.filter((summary) => summary.competitionId === competitionId) ??
       [];
-    return buildPlacingRows(sections, ownSummaries, {
-      searchText: deferredSearchText,
-      sectionId,
-    });
-  }, [sections, summaries, competitionId, deferredSearchText, sectionId]);
+    return createPlacingSearch(sections, ownSummaries);
+  }, [sections, summaries, competitionId]);
+  const rows = useMemo(
+    () => searchPlacings({ searchText, sectionId }),
+    [searchPlacings, searchText, sectionId],
+  );
 
   function renderEmptyState(): ReactElement {
-    if (deferredSearchText.trim() !== "") {
+    if (searchText.trim() !== "") {
       return (
         <EmptyState
           icon="search"

@@ -12,10 +12,10 @@ import PlacingCard from "./PlacingCard";
 import ReportButton from "./ReportButton";
 
 export default function ReleasedResult({
-  performance,
+  entryResult,
   result,
 }: {
-  performance: EntryResult;
+  entryResult: EntryResult;
   result: Result;
 }): ReactElement {
   const { awards, judgeScores, reportVersion } = result;
@@ -25,7 +25,7 @@ export default function ReleasedResult({
 
   return (
     <>
-      <PlacingCard performance={performance} result={result} />
+      <PlacingCard entryResult={entryResult} result={result} />
       {reportVersion > 1 && (
         <Notice
           icon="history"
@@ -74,7 +74,7 @@ export default function ReleasedResult({
           </Card>
         </>
       )}
-      <ReportButton performance={performance} />
+      <ReportButton entryResult={entryResult} />
     </>
   );
 }

@@ -6,13 +6,13 @@ import type { EntryResult } from "@/lib/results/queries";
 
 /** Downloads on every press, so that a corrected report replaces an earlier copy. */
 export default function ReportButton({
-  performance,
+  entryResult,
 }: {
-  performance: EntryResult;
+  entryResult: EntryResult;
 }): ReactElement {
   const { shareDocument, isSharing } = useShareDocument();
   const isOnline = useIsOnline();
-  const { entryId, profileNames, sectionName } = performance;
+  const { entryId, profileNames, sectionName } = entryResult;
 
   return (
     <Button

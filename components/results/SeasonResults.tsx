@@ -4,6 +4,7 @@ import Button from "@/components/ui/Button";
 import CardList from "@/components/ui/CardList";
 import SectionHeading from "@/components/ui/SectionHeading";
 import Text from "@/components/ui/Text";
+import { filterByProfile } from "@/lib/my-comps/season";
 import { formatStanding } from "@/lib/results/labels";
 import { useResultSummaries, type ResultSummary } from "@/lib/results/queries";
 import { spacing } from "@/lib/theme";
@@ -12,12 +13,12 @@ import ResultSummaryRow from "./ResultSummaryRow";
 const INITIAL_ROW_COUNT = 4;
 const ROW_COUNT_INCREMENT = 20;
 
-function SeasonTally({
+function SeasonTotals({
   summaries,
 }: {
   summaries: ResultSummary[];
 }): ReactElement {
-  const tallies = [
+  const totals = [
     {
       singular: "Win",
       count: summaries.filter(({ placing }) => placing === 1).length,
@@ -33,13 +34,13 @@ function SeasonTally({
       count: summaries.flatMap(({ awards }) => awards).length,
     },
   ];
-  // A row of zeros would be an unkind summary of a season.
+  // A count of 0 is omitted, so that a season with few placings does not read as a failure.
   return (
-    <View style={styles.tally}>
-      {tallies
+    <View style={styles.totals}>
+      {totals
         .filter(({ count }) => count > 0)
         .map(({ singular, count }) => (
-          <View key={singular} accessible style={styles.tallyItem}>
+          <View key={singular} accessible style={styles.total}>
             <Text variant="headline" isTabular>
               {count}
             </Text>
@@ -52,19 +53,14 @@ function SeasonTally({
   );
 }
 
-/** A performer's season includes their duos and groups. A null `profileId` covers the account. */
+/** A null `profileId` covers the account. */
 export default function SeasonResults({
   profileId,
 }: {
   profileId: string | null;
 }): ReactElement | null {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const summaries = (useResultSummaries().data ?? []).filter(
-    ({ profileIds, performerIds }) =>
-      profileId === null ||
-      profileIds.includes(profileId) ||
-      performerIds.includes(profileId),
-  );
+  const summaries = filterByProfile(useResultSummaries().data ?? [], profileId);
   if (summaries.length === 0) return null;
 
   return (
@@ -72,7 +68,7 @@ export default function SeasonResults({
       <SectionHeading title="Placings and awards" />
       <CardList>
         {summaries.some((summary) => formatStanding(summary) !== "") && (
-          <SeasonTally summaries={summaries} />
+          <SeasonTotals summaries={summaries} />
         )}
         {summaries.slice(0, rowCount).map((summary) => (
           <ResultSummaryRow
@@ -96,6 +92,6 @@ export default function SeasonResults({
 
 const styles = StyleSheet.create({
   season: { gap: spacing.md },
-  tally: { flexDirection: "row", padding: spacing.md },
-  tallyItem: { flex: 1, alignItems: "center" },
+  totals: { flexDirection: "row", padding: spacing.md },
+  total: { flex: 1, alignItems: "center" },
 });

@@ -7,12 +7,12 @@ import { useShowToast } from "@/lib/toast";
 
 /** Shown once there is a placing or an award to tell people about. */
 export default function ShareResultButton({
-  performance,
+  entryResult,
 }: {
-  performance: EntryResult;
+  entryResult: EntryResult;
 }): ReactElement | null {
   const showToast = useShowToast();
-  const { result } = performance;
+  const { result } = entryResult;
   if (!result || !formatStanding(result)) return null;
 
   return (
@@ -20,7 +20,7 @@ export default function ShareResultButton({
       icon="share"
       label="Share result"
       onPress={() =>
-        Share.share({ message: formatShareMessage(performance, result) }).catch(
+        Share.share({ message: formatShareMessage(entryResult, result) }).catch(
           () =>
             showToast({ message: "Sharing didn’t open. Please try again." }),
         )

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useNow } from "@/lib/clock";
 import { describeConflict } from "@/lib/schedule/conflicts";
+import { useFollowActions } from "@/lib/schedule/follow-actions";
 import { isItemFollowed } from "@/lib/schedule/followed-items";
-import { useScheduleHearts } from "@/lib/schedule/hearts";
 import type { ScheduleItem } from "@/lib/schedule/items";
 import { useScheduleOverview } from "@/lib/schedule/overview";
 import type { ScheduleRow } from "@/lib/schedule/rows";
@@ -38,8 +38,8 @@ export default function ScheduleContent({
   const now = useNow();
   const { height, fontScale } = useWindowDimensions();
   const overview = useScheduleOverview(items, timeZone, now);
-  const hearts = useScheduleHearts();
-  const view = useScheduleView(items, overview, hearts.followedIds);
+  const following = useFollowActions();
+  const view = useScheduleView(items, overview, following.followedIds);
   const { upNext, conflicts, ownEntries, position, stageNames } = overview;
   const { filters } = view;
   const isSearching = filters.searchText !== null;
@@ -76,8 +76,8 @@ export default function ScheduleContent({
           competitorCount={overview.competitorCounts.get(item.sectionId) ?? 0}
           isOwn={item.kind === "section" && ownEntries.has(item.id)}
           isCurrent={isLast && position.currentIds.has(item.id)}
-          isFollowed={hearts.followedIds.has(item.sectionId ?? "")}
-          onFollow={hearts.followSection}
+          isFollowed={following.followedIds.has(item.sectionId ?? "")}
+          onFollow={following.followSection}
         />
       );
     }
@@ -89,8 +89,8 @@ export default function ScheduleContent({
         ownEntry={ownEntries.get(item.id)?.[0]}
         warning={conflict && describeConflict(conflict)}
         isCurrent={position.currentIds.has(item.id)}
-        isFollowed={isItemFollowed(item, hearts.followedIds)}
-        onFollow={hearts.followItem}
+        isFollowed={isItemFollowed(item, following.followedIds)}
+        onFollow={following.followItem}
       />
     );
   }
@@ -146,11 +146,11 @@ export default function ScheduleContent({
           <NoRowsState filters={filters} onChange={view.changeFilters} />
         }
       />
-      {hearts.sharedItem && (
+      {following.sharedItem && (
         <CompetitorsSheet
-          item={hearts.sharedItem}
-          followedIds={hearts.followedIds}
-          onClose={hearts.clearSharedItem}
+          item={following.sharedItem}
+          followedIds={following.followedIds}
+          onClose={following.clearSharedItem}
         />
       )}
     </>

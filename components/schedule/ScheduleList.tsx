@@ -81,7 +81,7 @@ export default function ScheduleList({
           location={describeLocation(topRow.item)}
         />
       )}
-      {onJumpToNow && !isNowVisible && (
+      {onJumpToNow && rows.length > 0 && !isNowVisible && (
         <JumpToNowButton onPress={onJumpToNow} />
       )}
     </View>

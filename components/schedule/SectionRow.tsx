@@ -88,7 +88,6 @@ const useStyles = createThemedStyles((colors) => ({
   row: { paddingRight: spacing.xs, backgroundColor: colors.header },
   content: {
     flex: 1,
-
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,

@@ -67,9 +67,9 @@ function FileList({
   files,
 }: EarlierUploadsProps & { files: Schemas["StoredFile"][] }): ReactElement {
   const { idField, icon } = FILE_SLOTS[purpose];
-  const [query, setQuery] = useState("");
+  const [searchText, setSearchText] = useState("");
   const edit = useEditEntry(entry.id);
-  const isMatch = createSearchMatcher(query);
+  const isMatch = createSearchMatcher(searchText);
   const matches = files.filter(({ name }) =>
     isMatch(normaliseSearchText(name)),
   );
@@ -80,8 +80,8 @@ function FileList({
         <View style={styles.inset}>
           <SearchField
             label="Search your uploads"
-            value={query}
-            onChangeText={setQuery}
+            value={searchText}
+            onChangeText={setSearchText}
           />
           <Text variant="caption" color="muted">
             Showing {Math.min(matches.length, VISIBLE_FILE_COUNT)} of{" "}

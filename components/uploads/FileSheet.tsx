@@ -11,15 +11,18 @@ import { useUpload } from "@/lib/uploads/entry-upload";
 import { FILE_SLOTS, type SlotPurpose } from "@/lib/uploads/slots";
 import FileCard from "./FileCard";
 
-interface FileSheetProps {
+export interface FileSheetProps {
   entry: Entry;
   purpose: SlotPurpose;
+  /** The other entries that still need music, where the sheet can move on to them. */
+  remainingTracks?: { count: number; onNext(): void };
   onClose(): void;
 }
 
 export default function FileSheet({
   entry,
   purpose,
+  remainingTracks,
   onClose,
 }: FileSheetProps): ReactElement {
   const { heading, fileField } = FILE_SLOTS[purpose];
@@ -40,8 +43,16 @@ export default function FileSheet({
       </ScrollContent>
       {(isUploading || entry[fileField]) && (
         <ActionBar>
+          {remainingTracks && (
+            <Button
+              label={`Next track (${remainingTracks.count} to go)`}
+              icon="music"
+              onPress={remainingTracks.onNext}
+            />
+          )}
           <Button
             label={isUploading ? "Carry on while it uploads" : "Done"}
+            variant={remainingTracks ? "secondary" : "primary"}
             onPress={onClose}
           />
         </ActionBar>

@@ -62,7 +62,6 @@ export default function GuardianForm({
               : undefined
           }
           placeholder="name@example.com"
-
           autoFocus
           enterKeyHint="send"
         />

@@ -33,7 +33,7 @@ export default function WaiverSheet({
   waiver,
   onClose,
 }: WaiverSheetProps): ReactElement {
-  const [chosenStep, setStep] = useState<Step>(READ_STEP);
+  const [chosenStep, setChosenStep] = useState<Step>(READ_STEP);
   // A signature from elsewhere, or new wording from the host, returns the reader to the text.
   const hasTextChanged =
     chosenStep.name === "sign" && chosenStep.readText !== waiver.text;
@@ -49,7 +49,7 @@ export default function WaiverSheet({
     <Sheet
       title={titleByStep[step.name]}
       overline={entry.competition.name}
-      onBack={step.name === "read" ? undefined : () => setStep(READ_STEP)}
+      onBack={step.name === "read" ? undefined : () => setChosenStep(READ_STEP)}
       onClose={onClose}
     >
       {step.name === "read" && (
@@ -57,7 +57,7 @@ export default function WaiverSheet({
           entry={entry}
           waiver={waiver}
           hasTextChanged={hasTextChanged}
-          onStep={setStep}
+          onStep={setChosenStep}
         />
       )}
       {step.name === "sign" && (

@@ -18,7 +18,7 @@ export function useCheckInStatus({
   competition: { timeZone },
 }: Schemas["Entry"]): CheckInStatus | null {
   const now = useNow(STATUS_INTERVAL_MS);
-  const window = useCheckInWindows().data?.find(
+  const checkInWindow = useCheckInWindows().data?.find(
     ({ entryId, closesAt }) => entryId === id && now < Date.parse(closesAt),
   );
 
@@ -32,7 +32,7 @@ export function useCheckInStatus({
 
   if (checkedInAt)
     return { state: "checked_in", time: formatInstant(checkedInAt) };
-  if (!window) return null;
-  if (Date.parse(window.opensAt) <= now) return { state: "open" };
-  return { state: "upcoming", time: formatInstant(window.opensAt) };
+  if (!checkInWindow) return null;
+  if (Date.parse(checkInWindow.opensAt) <= now) return { state: "open" };
+  return { state: "upcoming", time: formatInstant(checkInWindow.opensAt) };
 }

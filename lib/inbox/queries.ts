@@ -5,19 +5,22 @@ import {
   useQuery,
   useQueryClient,
   type InfiniteData,
+  type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { readResponse, type Api } from "@/lib/api/client";
 import { describeError } from "@/lib/api/error-messages";
+import { BACKGROUND_FETCH_OPTIONS } from "@/lib/api/query-client";
 import type { Schemas } from "@/lib/api/types";
-import { useApi } from "@/lib/runtime";
+import { useApi, type Runtime } from "@/lib/runtime";
 import { useIsSignedIn } from "@/lib/session/hooks";
 import { useShowToast } from "@/lib/toast";
 import { applyInboxChange, type Inbox, type InboxChange } from "./changes";
 
 type Message = Schemas["Message"];
+type MessagePage = Schemas["MessagePage"];
 
 const MESSAGES_QUERY_KEY = ["user", "messages"] as const;
 const INBOX_MUTATION_KEY = ["inbox"];
@@ -34,16 +37,20 @@ interface InboxActions {
   deleteMessage(message: Message): void;
 }
 
-function joinPages({ pages }: InfiniteData<Schemas["MessagePage"]>): Inbox {
+function joinPages({ pages }: InfiniteData<MessagePage>): Inbox {
   return {
     messages: pages.flatMap((page) => page.items),
     unreadCount: pages[0]?.unreadCount ?? 0,
   };
 }
 
-export function useInbox(): InboxResult {
-  const api = useApi();
-  const query = useInfiniteQuery({
+function createInboxQuery(api: Api): {
+  queryKey: QueryKey;
+  queryFn(context: { pageParam: string | null }): Promise<MessagePage>;
+  initialPageParam: string | null;
+  getNextPageParam(page: MessagePage): string | undefined;
+} {
+  return {
     queryKey: [...MESSAGES_QUERY_KEY, "list"],
     queryFn: ({ pageParam }) =>
       readResponse(
@@ -52,8 +59,22 @@ export function useInbox(): InboxResult {
         }),
       ),
     // Null, unlike undefined, survives the JSON of the stored cache.
-    initialPageParam: null as string | null,
+    initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
+  };
+}
+
+/** Refetches the inbox of a closed app, so that a notification's message opens offline. */
+export function refreshInbox({ api, queryClient }: Runtime): Promise<void> {
+  return queryClient.prefetchInfiniteQuery({
+    ...createInboxQuery(api),
+    ...BACKGROUND_FETCH_OPTIONS,
+  });
+}
+
+export function useInbox(): InboxResult {
+  const query = useInfiniteQuery({
+    ...createInboxQuery(useApi()),
     select: joinPages,
     enabled: useIsSignedIn(),
   });

@@ -15,7 +15,7 @@ const STATUS_ORDER: Entry["status"][] = [
 export function createEntrySearch(
   entries: Entry[],
   performances = new Map<string, Pick<ScheduleItem, "currentStart">>(),
-): (query: string) => Entry[] {
+): (searchText: string) => Entry[] {
   function getStartTime({ id }: Entry): number {
     const start = performances.get(id)?.currentStart;
     return start ? Date.parse(start) : Number.MAX_SAFE_INTEGER;
@@ -38,8 +38,8 @@ export function createEntrySearch(
     ].join(" ");
     return { entry, text: normaliseSearchText(text) };
   });
-  return (query) => {
-    const isMatch = createSearchMatcher(query);
+  return (searchText) => {
+    const isMatch = createSearchMatcher(searchText);
     return searchIndex
       .filter(({ text }) => isMatch(text))
       .map(({ entry }) => entry);

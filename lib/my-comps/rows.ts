@@ -22,7 +22,7 @@ export type MyCompsRow =
   | (CardRow & { isFirst: boolean; isLast: boolean })
   | { type: "seasonHeading"; key: string; year: string | null };
 
-function toCard(rows: CardRow[]): MyCompsRow[] {
+function buildCardRows(rows: CardRow[]): MyCompsRow[] {
   return rows.map((row, index) => ({
     ...row,
     isFirst: index === 0,
@@ -45,7 +45,7 @@ export function buildAttentionRows(
     key: item.id,
     item,
   }));
-  return toCard(
+  return buildCardRows(
     isCollapsible
       ? [...rows, { type: "attentionToggle", key: "attention-toggle" }]
       : rows,
@@ -72,7 +72,7 @@ export function buildSeasonRows(
         : findProfilesWithoutEntries(shownProfiles, seasonEntries);
       return [
         { type: "seasonHeading", key: `season:${year}`, year },
-        ...toCard([
+        ...buildCardRows([
           ...competitions.map((group): CardRow => ({
             type: "competition",
             key: group.competition.id,

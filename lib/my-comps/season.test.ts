@@ -22,9 +22,9 @@ test.each([
   ["2027-07-08T11:59:00Z", "1", "day to go"],
   ["2027-07-08T12:00:00Z", "Today", "day 1 of 3"],
   ["2027-07-11T11:00:00Z", "Today", "day 3 of 3"],
-])("at %s the countdown reads %s %s", (instant, figure, unit) => {
+])("at %s the countdown reads %s %s", (instant, headline, unit) => {
   expect(describeCountdown(HARBOUR, Date.parse(instant))).toMatchObject({
-    figure,
+    headline,
     unit,
   });
 });

@@ -16,12 +16,11 @@ interface Season {
 }
 
 /** A performer's season includes the entries of their groups. Null stands for everyone. */
-export function filterByProfile(
-  entries: Entry[],
-  profileId: string | null,
-): Entry[] {
-  if (!profileId) return entries;
-  return entries.filter(
+export function filterByProfile<
+  Item extends Pick<Entry, "profileIds" | "performerIds">,
+>(items: Item[], profileId: string | null): Item[] {
+  if (!profileId) return items;
+  return items.filter(
     ({ profileIds, performerIds }) =>
       profileIds.includes(profileId) || performerIds.includes(profileId),
   );
@@ -130,7 +129,7 @@ export function summariseEntries(
 export function describeCountdown(
   competition: Entry["competition"],
   now: number,
-): { overline: string; figure: string; unit: string } {
+): { overline: string; headline: string; unit: string } {
   const dayCount = countDaysUntil(
     competition.startDate,
     now,
@@ -139,7 +138,7 @@ export function describeCountdown(
   if (dayCount > 0) {
     return {
       overline: "Next competition",
-      figure: String(dayCount),
+      headline: String(dayCount),
       unit: dayCount === 1 ? "day to go" : "days to go",
     };
   }
@@ -149,7 +148,7 @@ export function describeCountdown(
     1;
   return {
     overline: "On now",
-    figure: "Today",
+    headline: "Today",
     unit: totalDayCount > 1 ? `day ${1 - dayCount} of ${totalDayCount}` : "",
   };
 }

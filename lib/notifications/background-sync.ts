@@ -1,5 +1,7 @@
 import { BACKGROUND_FETCH_OPTIONS } from "@/lib/api/query-client";
+import { refreshInbox } from "@/lib/inbox/queries";
 import { updateReminders } from "@/lib/reminders/update";
+import { refreshResults } from "@/lib/results/sync";
 import type { Runtime } from "@/lib/runtime";
 import { refreshSchedules } from "@/lib/schedule/sync";
 import {
@@ -20,6 +22,7 @@ export async function runBackgroundSync(runtime: Runtime): Promise<void> {
 
   await Promise.all([
     presentNewMessages(runtime),
+    refreshInbox(runtime),
     refreshSchedules(runtime),
     queryClient.prefetchQuery({
       ...createPreferencesQuery(api),
@@ -32,6 +35,10 @@ export async function runBackgroundSync(runtime: Runtime): Promise<void> {
   ]);
   runtime.flushQueries();
   if (store.get(isSessionExpiredAtom))
-    await enqueueGatewayTask(runtime, (gateway) => gateway.unregister());
-  else await updateReminders(runtime, true);
+    return enqueueGatewayTask(runtime, (gateway) => gateway.unregister());
+  await updateReminders(runtime, true);
+
+  // Last, because the system can end the task at any time, and reminders matter more.
+  await refreshResults(runtime);
+  runtime.flushQueries();
 }

@@ -36,11 +36,11 @@ export async function presentNewMessages(runtime: Runtime): Promise<void> {
   await enqueueGatewayTask(runtime, async (gateway) => {
     if (!(await gateway.hasPermission())) return;
     for (const message of newMessages)
-      await gateway.present(toNotification(message));
+      await gateway.present(buildNotification(message));
   });
 }
 
-function toNotification({
+function buildNotification({
   id,
   title,
   competitionName,

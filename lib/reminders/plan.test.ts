@@ -1,7 +1,7 @@
 import { formatClockTime } from "@/lib/time";
 import {
   buildBreak,
-  buildEntry,
+  buildItemEntry,
   buildHeading,
   buildItem,
   getVenueInstant,
@@ -46,7 +46,7 @@ function listTitles(reminders) {
 describe("on-stage reminders", () => {
   const ownSolo = {
     items: [buildItem("mia", "14:00")],
-    entries: [buildEntry("mia")],
+    entries: [buildItemEntry("mia")],
   };
 
   test("state the start time and the stage, and open the row", () => {
@@ -153,7 +153,7 @@ describe("109 followed items, one a minute from 10:00, and an own entry at 16:00
   );
   const sources = {
     items: [...followedItems, buildItem("mia", "16:00")],
-    entries: [buildEntry("mia")],
+    entries: [buildItemEntry("mia")],
     followedIds: followedItems.map(({ id }) => `competitor-${id}`),
   };
 

@@ -9,7 +9,7 @@ import { updateReminders } from "./update";
 /** Changes within this time, such as the responses at launch, cause one update. */
 const UPDATE_DELAY_MS = 200;
 
-/** Updates the reminders after each change to the cache or a heart, and on each foreground. */
+/** Updates the reminders after each change to the cache or a favourite, and on each foreground. */
 export function useReminderSync(): void {
   const runtime = useRuntime();
   const isSignedIn = useIsSignedIn();
@@ -28,7 +28,7 @@ export function useReminderSync(): void {
       }, UPDATE_DELAY_MS);
     }
 
-    const unsubscribeFromHearts = runtime.store.sub(
+    const unsubscribeFromFavourites = runtime.store.sub(
       pendingChangesAtom,
       requestUpdate,
     );
@@ -47,7 +47,7 @@ export function useReminderSync(): void {
 
     return () => {
       clearTimeout(timer);
-      unsubscribeFromHearts();
+      unsubscribeFromFavourites();
       unsubscribeFromCache();
       appStateSubscription.remove();
     };

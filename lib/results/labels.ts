@@ -46,9 +46,9 @@ export function createScoreFormatter(
 
 /** Holds no score or feedback, which a family may not mean to pass on. */
 export function formatShareMessage(
-  performance: EntryResult,
+  entryResult: EntryResult,
   standing: Standing,
 ): string {
-  const { profileNames, sectionName, competitionName } = performance;
+  const { profileNames, sectionName, competitionName } = entryResult;
   return `${formatList(profileNames)}: ${formatStanding(standing)} in ${sectionName} at ${competitionName}`;
 }

@@ -1,4 +1,4 @@
-import { buildPlacingRows } from "./placing-rows";
+import { createPlacingSearch } from "./placing-rows";
 import type { ResultSummary } from "./queries";
 
 function buildPlacing(
@@ -43,7 +43,10 @@ const OWN_SUMMARIES = [
 ] as ResultSummary[];
 
 function listKeys(filter: { searchText?: string; sectionId?: string }) {
-  return buildPlacingRows(SECTIONS, OWN_SUMMARIES, {
+  return createPlacingSearch(
+    SECTIONS,
+    OWN_SUMMARIES,
+  )({
     searchText: "",
     ...filter,
   }).map(({ key }) => key);
@@ -71,7 +74,7 @@ test("sectionId keeps one section", () => {
 });
 
 test("only entries that share a placing are tied", () => {
-  const rows = buildPlacingRows(SECTIONS, [], { searchText: "" });
+  const rows = createPlacingSearch(SECTIONS, [])({ searchText: "" });
 
   const tiedKeys = rows
     .filter((row) => row.kind === "placing" && row.isTied)

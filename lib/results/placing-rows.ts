@@ -68,25 +68,31 @@ function buildSectionRows(
   ];
 }
 
-/** The account's own results lead the unfiltered list. A search keeps each matching section whole. */
-export function buildPlacingRows(
+/**
+ * Returns a function that filters the rows. The account's own results lead the unfiltered list, and
+ * a search keeps each matching section whole.
+ */
+export function createPlacingSearch(
   sections: SectionPlacings[],
   ownSummaries: ResultSummary[],
-  { searchText, sectionId }: { searchText: string; sectionId?: string },
-): PlacingListRow[] {
+): (filters: { searchText: string; sectionId?: string }) => PlacingListRow[] {
   const summariesByEntryId = new Map(
     ownSummaries.map((summary) => [summary.entryId, summary]),
   );
-  const isSearching = searchText.trim() !== "";
-  const matchesSearch = createSearchMatcher(searchText);
-  const sectionRows = sections
-    .filter((section) => !sectionId || section.sectionId === sectionId)
-    .filter(
-      (section) =>
-        !isSearching ||
-        matchesSearch(getSearchText(section, summariesByEntryId)),
-    )
-    .flatMap((section) => buildSectionRows(section, summariesByEntryId));
-  if (isSearching || sectionId) return sectionRows;
-  return [...buildOwnRows(ownSummaries), ...sectionRows];
+  const searchIndex = sections.map((section) => ({
+    id: section.sectionId,
+    text: getSearchText(section, summariesByEntryId),
+    rows: buildSectionRows(section, summariesByEntryId),
+  }));
+
+  return ({ searchText, sectionId }) => {
+    const isMatch = createSearchMatcher(searchText);
+    const sectionRows = searchIndex
+      .filter(
+        ({ id, text }) => (!sectionId || id === sectionId) && isMatch(text),
+      )
+      .flatMap(({ rows }) => rows);
+    if (searchText.trim() !== "" || sectionId) return sectionRows;
+    return [...buildOwnRows(ownSummaries), ...sectionRows];
+  };
 }

@@ -1,6 +1,10 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  useQuery,
+  type QueryKey,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { useEffect } from "react";
-import { readResponse } from "@/lib/api/client";
+import { readResponse, type Api } from "@/lib/api/client";
 import type { Schemas } from "@/lib/api/types";
 import { useApi, useRuntime } from "@/lib/runtime";
 import { useIsSignedIn } from "@/lib/session/hooks";
@@ -10,33 +14,53 @@ export type Result = Schemas["Result"];
 export type ResultSummary = Schemas["ResultSummary"];
 export type SectionPlacings = Schemas["SectionPlacings"];
 
-export function useEntryResult(entryId: string): UseQueryResult<EntryResult> {
-  const api = useApi();
-  return useQuery({
+interface ResultQuery<Data> {
+  queryKey: QueryKey;
+  queryFn(): Promise<Data>;
+}
+
+export function createEntryResultQuery(
+  api: Api,
+  entryId: string,
+): ResultQuery<EntryResult> {
+  return {
     queryKey: ["user", "results", entryId],
     queryFn: () =>
       readResponse(
         api.GET("/results/{entryId}", { params: { path: { entryId } } }),
       ),
+  };
+}
+
+export function useEntryResult(entryId: string): UseQueryResult<EntryResult> {
+  return useQuery({
+    ...createEntryResultQuery(useApi(), entryId),
     enabled: useIsSignedIn(),
   });
 }
 
 /** The account's released results, newest competition first. */
-export function useResultSummaries(): UseQueryResult<ResultSummary[]> {
-  const api = useApi();
-  return useQuery({
+export function createResultSummariesQuery(
+  api: Api,
+): ResultQuery<ResultSummary[]> {
+  return {
     queryKey: ["user", "results"],
     queryFn: async () => (await readResponse(api.GET("/results"))).items,
+  };
+}
+
+export function useResultSummaries(): UseQueryResult<ResultSummary[]> {
+  return useQuery({
+    ...createResultSummariesQuery(useApi()),
     enabled: useIsSignedIn(),
   });
 }
 
-export function usePlacings(
+export function createPlacingsQuery(
+  api: Api,
   competitionId: string,
-): UseQueryResult<SectionPlacings[]> {
-  const api = useApi();
-  return useQuery({
+): ResultQuery<SectionPlacings[]> {
+  return {
     queryKey: ["public", "placings", competitionId],
     async queryFn() {
       const params = { path: { id: competitionId } };
@@ -44,7 +68,13 @@ export function usePlacings(
         await readResponse(api.GET("/competitions/{id}/results", { params }))
       ).items;
     },
-  });
+  };
+}
+
+export function usePlacings(
+  competitionId: string,
+): UseQueryResult<SectionPlacings[]> {
+  return useQuery(createPlacingsQuery(useApi(), competitionId));
 }
 
 /** Calls `refetch` when the competition's results are released or corrected, and on each reconnect. */

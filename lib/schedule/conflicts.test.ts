@@ -1,5 +1,5 @@
 import {
-  buildEntry,
+  buildItemEntry,
   buildItem,
   getVenueInstant,
 } from "@/test/support/schedule-items";
@@ -9,7 +9,10 @@ import { findOwnEntries } from "./own-items";
 
 function describeConflicts(
   items: ScheduleItem[],
-  entries = [buildEntry("solo"), buildEntry("duo", ["Mia Tane", "Ana Tane"])],
+  entries = [
+    buildItemEntry("solo"),
+    buildItemEntry("duo", ["Mia Tane", "Ana Tane"]),
+  ],
 ) {
   return findConflicts(items, findOwnEntries(items, entries)).map(
     describeConflict,
@@ -45,8 +48,8 @@ test("different performers do not conflict", () => {
 
   expect(
     describeConflicts(items, [
-      buildEntry("mia"),
-      buildEntry("ana", ["Ana Tane"]),
+      buildItemEntry("mia"),
+      buildItemEntry("ana", ["Ana Tane"]),
     ]),
   ).toEqual([]);
 });
@@ -54,7 +57,7 @@ test("different performers do not conflict", () => {
 test("performers who share both items get one warning", () => {
   const items = [buildItem("jazz", "10:00"), buildItem("tap", "10:08")];
   const entries = ["jazz", "tap"].map((id) =>
-    buildEntry(id, ["Mia Tane", "Ana Tane"]),
+    buildItemEntry(id, ["Mia Tane", "Ana Tane"]),
   );
 
   expect(describeConflicts(items, entries)).toEqual([
@@ -84,7 +87,7 @@ test("a long item conflicts with each item that it covers", () => {
   expect(
     describeConflicts(
       items,
-      ["long", "jazz", "tap"].map((id) => buildEntry(id)),
+      ["long", "jazz", "tap"].map((id) => buildItemEntry(id)),
     ),
   ).toHaveLength(2);
 });

@@ -1,6 +1,6 @@
 import {
   buildBreak,
-  buildEntry,
+  buildItemEntry,
   buildHeading,
   buildItem,
   getVenueInstant,
@@ -50,7 +50,7 @@ function getRowKeys(
       ...filters,
     },
     {
-      ownEntries: findOwnEntries(ITEMS, [buildEntry("mia")]),
+      ownEntries: findOwnEntries(ITEMS, [buildItemEntry("mia")]),
       followedIds: new Set(followedIds),
     },
   );

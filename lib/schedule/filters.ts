@@ -15,7 +15,7 @@ export interface ScheduleFilters {
   searchText: string | null;
 }
 
-interface Interests {
+interface UserItems {
   ownEntries: OwnEntries;
   followedIds: Set<string>;
 }
@@ -25,12 +25,12 @@ const searchTexts = new WeakMap<ScheduleItem, string>();
 export function selectRows(
   stageDays: StageDay[],
   filters: ScheduleFilters,
-  interests: Interests,
+  userItems: UserItems,
 ): ScheduleRow[] {
   if (filters.searchText !== null) {
     return buildRows(
       stageDays,
-      createItemMatcher(filters.searchText, interests.ownEntries),
+      createItemMatcher(filters.searchText, userItems.ownEntries),
     );
   }
   const selectedStageDays = stageDays.filter(
@@ -39,14 +39,14 @@ export function selectRows(
       (filters.stageName ?? stageName) === stageName,
   );
   return buildRows(selectedStageDays, (item) =>
-    passesToggles(item, filters, interests),
+    matchesToggles(item, filters, userItems),
   );
 }
 
-function passesToggles(
+function matchesToggles(
   item: ScheduleItem,
   filters: ScheduleFilters,
-  { ownEntries, followedIds }: Interests,
+  { ownEntries, followedIds }: UserItems,
 ): boolean {
   const isRehearsal = item.kind === "rehearsal";
   // My Schedule Only always shows the user's own rehearsals, so that none is missed.

@@ -1,5 +1,5 @@
 import type { Schemas } from "@/lib/api/types";
-import { buildEntry } from "@/test/support/schedule-items";
+import { buildItemEntry } from "@/test/support/schedule-items";
 import { getTrackedCompetitionIds } from "./tracked-competitions";
 
 const NOW = Date.parse("2027-07-10T00:00:00Z");
@@ -24,7 +24,7 @@ function buildCompetition(
 function getIds({ entered = [], followed = [], status = "paid" }) {
   return getTrackedCompetitionIds({
     entries: entered.map((competition) =>
-      buildEntry("mia", undefined, { competition, status }),
+      buildItemEntry("mia", undefined, { competition, status }),
     ),
     favourites: followed.map(({ id }) => ({
       competitionId: id,

@@ -1,6 +1,6 @@
 import {
   buildBreak,
-  buildEntry,
+  buildItemEntry,
   buildHeading,
   buildItem,
   getVenueInstant,
@@ -15,7 +15,7 @@ import { findUpNext, getUpNextDetail, getUpNextHeadline } from "./up-next";
 function describeUpNext(
   items: ScheduleItem[],
   now: number,
-  entries = [buildEntry("mia")],
+  entries = [buildItemEntry("mia")],
 ) {
   const upNext = findUpNext(
     groupStageDays(items),
@@ -71,7 +71,7 @@ test("says when the entry is on stage", () => {
   const items = [
     buildItem("mia", "10:00", { status: "on_stage", title: "River Song" }),
   ];
-  const entries = [buildEntry("mia", ["Mia Tane", "Ana Tane"])];
+  const entries = [buildItemEntry("mia", ["Mia Tane", "Ana Tane"])];
 
   expect(describeUpNext(items, getVenueTimestamp("10:01"), entries)).toEqual([
     "Mia and Ana are on stage now",
@@ -96,7 +96,7 @@ test("takes the earliest of several stages", () => {
     buildItem("mia", "11:00"),
     buildItem("ana", "10:00", { stageName: "Studio" }),
   ];
-  const entries = [buildEntry("mia"), buildEntry("ana", ["Ana Tane"])];
+  const entries = [buildItemEntry("mia"), buildItemEntry("ana", ["Ana Tane"])];
 
   expect(describeUpNext(items, getVenueTimestamp("09:00"), entries)?.[0]).toBe(
     "Ana is on at 10:00",

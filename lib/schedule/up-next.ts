@@ -50,7 +50,7 @@ export function findUpNext(
   );
 }
 
-/** A heading remains for as long as any of its section does. */
+/** A heading remains until the last item of its section has ended. */
 function isRemaining(item: ScheduleItem, remaining: ScheduleItem[]): boolean {
   if (item.kind !== "section") return remaining.includes(item);
   return (
@@ -75,7 +75,7 @@ export function getUpNextHeadline(
   return `${names} ${verb} on ${isOnStage ? "stage now" : `at ${time}`}`;
 }
 
-/** `2 to go · running 25 min late`; before the day, the date takes the place of the count. */
+/** `2 to go · running 25 min late`; before the day, the date replaces the count. */
 export function getUpNextDetail(
   upNext: UpNext,
   timeZone: string,

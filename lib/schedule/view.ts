@@ -52,7 +52,7 @@ function getInitialDay({
 }
 
 /** Drops a filter whose day, stage or account no longer exists. */
-function correctFilters(
+function normaliseFilters(
   filters: ScheduleFilters,
   overview: ScheduleOverview,
   isSignedIn: boolean,
@@ -83,7 +83,7 @@ export function useScheduleView(
   }));
   const isSignedIn = useIsSignedIn();
   const filters = useMemo(
-    () => correctFilters(state.filters, overview, isSignedIn),
+    () => normaliseFilters(state.filters, overview, isSignedIn),
     [state.filters, overview, isSignedIn],
   );
   const rows = useMemo(

@@ -103,6 +103,23 @@ describe("push", () => {
     ]);
   });
 
+  test("from background sync has its message saved for offline use", async () => {
+    const { adapters, sendHostMessage } = await launchInbox();
+    screen.unmount();
+    const { id } = await sendHostMessage("Doors");
+    await runBackgroundSync(getRuntime({ ...adapters }));
+    setAirplaneMode(true);
+
+    await launchApp(server, {
+      adapters: { ...adapters },
+      url: `/(inbox)/messages/${id}`,
+    });
+
+    expect(
+      await screen.findByRole("heading", { name: "Doors" }),
+    ).toBeOnTheScreen();
+  });
+
   test("opens its message when a tap launches the app", async () => {
     const { adapters, sendHostMessage } = await launchInbox();
     await sendHostMessage("Doors", "They open at 08:00.");

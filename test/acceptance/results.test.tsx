@@ -114,10 +114,12 @@ test("a guest sees a section's placings arrive, under public names", async () =>
   ).toBeOnTheScreen();
 });
 
-test("a result that was read once opens offline after a restart", async () => {
+test("a result that was never opened opens offline after a restart", async () => {
   const { user, resultUrl } = await arrangeReleasedResult();
-  const adapters = await launchApp(server, { user, url: resultUrl });
-  await screen.findByText("Lovely musicality.");
+  const adapters = await launchApp(server, { user, url: "/inbox" });
+  await waitFor(() =>
+    expect(adapters.storage.listKeys().join()).toContain('"placings"'),
+  );
   setAirplaneMode(true);
 
   await restartApp(server, adapters, resultUrl);
@@ -128,4 +130,16 @@ test("a result that was read once opens offline after a restart", async () => {
       "You’re offline. Connect to get the latest report sheet.",
     ),
   ).toBeOnTheScreen();
+});
+
+test("the link to the results appears when a section is released", async () => {
+  const { user, editResult, releaseSection } = await arrangeJudgedEntry(server);
+  await editResult({ placing: 1 });
+  await launchApp(server, { user, url: "/my-comps" });
+  await pressControl(/^Next competition/);
+  await screen.findByText("River Song");
+
+  await releaseSection();
+
+  expect(await screen.findByText("Placings and awards")).toBeOnTheScreen();
 });

@@ -15,8 +15,8 @@ const server = setUpServer();
 
 afterEach(() => jest.restoreAllMocks());
 
-/** A guest watches Morning tea at 10:00 and Lunch at 12:00, live. */
-async function watchSchedule() {
+/** Launches as a guest on Morning tea at 10:00 and Lunch at 12:00. */
+async function launchLiveSchedule() {
   const festival = await createFestival(server);
   const [tea, lunch] = await festival.publishSchedule([
     buildBreakItem("Morning tea", festival.getStart("10:00")),
@@ -28,8 +28,8 @@ async function watchSchedule() {
   const moveItem = (item, time) =>
     festival.editItem(item, { currentStart: festival.getStart(time) });
 
-  /** Makes the host's changes, and returns their events, withheld from the app until delivered. */
-  async function withholdEvents(...moves: [object, string][]) {
+  /** Makes the host's changes, and returns their events, each as a function that delivers it to the app. */
+  async function interceptEvents(...moves: [object, string][]) {
     const listeners = [...socket.listeners("schedule:update")];
     const events = [];
     socket
@@ -44,7 +44,7 @@ async function watchSchedule() {
     );
   }
 
-  return { tea, lunch, moveItem, withholdEvents };
+  return { tea, lunch, moveItem, interceptEvents };
 }
 
 async function expectLiveTimes(teaTime: string, lunchTime: string) {
@@ -65,7 +65,7 @@ function returnToForeground() {
 }
 
 test("an event in sequence needs no request", async () => {
-  const { tea, moveItem } = await watchSchedule();
+  const { tea, moveItem } = await launchLiveSchedule();
   interceptRequests(() =>
     Promise.reject(new TypeError("Network request failed")),
   );
@@ -76,8 +76,8 @@ test("an event in sequence needs no request", async () => {
 });
 
 test("a dropped event is recovered at the next event", async () => {
-  const { tea, lunch, moveItem, withholdEvents } = await watchSchedule();
-  await withholdEvents([tea, "10:10"]);
+  const { tea, lunch, moveItem, interceptEvents } = await launchLiveSchedule();
+  await interceptEvents([tea, "10:10"]);
 
   await moveItem(lunch, "12:20");
 
@@ -85,8 +85,8 @@ test("a dropped event is recovered at the next event", async () => {
 });
 
 test("a dropped last event is recovered at the next heartbeat", async () => {
-  const { tea, withholdEvents } = await watchSchedule();
-  await withholdEvents([tea, "10:10"]);
+  const { tea, interceptEvents } = await launchLiveSchedule();
+  await interceptEvents([tea, "10:10"]);
 
   await advanceClock(server, 0);
 
@@ -94,8 +94,8 @@ test("a dropped last event is recovered at the next heartbeat", async () => {
 });
 
 test("a dropped event is recovered on a return to the foreground", async () => {
-  const { tea, withholdEvents } = await watchSchedule();
-  await withholdEvents([tea, "10:10"]);
+  const { tea, interceptEvents } = await launchLiveSchedule();
+  await interceptEvents([tea, "10:10"]);
 
   returnToForeground();
 
@@ -103,8 +103,8 @@ test("a dropped event is recovered on a return to the foreground", async () => {
 });
 
 test("a duplicated event does not undo a later one", async () => {
-  const { tea, withholdEvents } = await watchSchedule();
-  const [deliverFirst, deliverSecond] = await withholdEvents(
+  const { tea, interceptEvents } = await launchLiveSchedule();
+  const [deliverFirst, deliverSecond] = await interceptEvents(
     [tea, "10:10"],
     [tea, "10:20"],
   );
@@ -115,8 +115,8 @@ test("a duplicated event does not undo a later one", async () => {
 });
 
 test("reordered events end at the latest revision", async () => {
-  const { tea, lunch, withholdEvents } = await watchSchedule();
-  const deliveries = await withholdEvents(
+  const { tea, lunch, interceptEvents } = await launchLiveSchedule();
+  const deliveries = await interceptEvents(
     [tea, "10:10"],
     [lunch, "12:20"],
     [tea, "10:30"],
@@ -127,8 +127,8 @@ test("reordered events end at the latest revision", async () => {
   await expectLiveTimes("10:30", "12:20");
 });
 
-test("a response that an event overtakes does not undo the event", async () => {
-  const { tea, moveItem } = await watchSchedule();
+test("a response that an event supersedes does not undo the event", async () => {
+  const { tea, moveItem } = await launchLiveSchedule();
   let hasRaced = false;
   interceptRequests(async (request, sendRequest) => {
     const response = await sendRequest();
@@ -146,7 +146,7 @@ test("a response that an event overtakes does not undo the event", async () => {
 });
 
 test("a server restart shows the copy's age, then the change made meanwhile", async () => {
-  const { tea, moveItem } = await watchSchedule();
+  const { tea, moveItem } = await launchLiveSchedule();
 
   await server.killProcess();
   await screen.findByText(/^Reconnecting · Updated .*\d\d:\d\d$/);
@@ -158,10 +158,13 @@ test("a server restart shows the copy's age, then the change made meanwhile", as
 });
 
 describe("with 3,000 items in one day", () => {
-  async function watchLongSchedule() {
-    const festival = await createFestival(server);
+  let festival;
+  let items;
+
+  beforeAll(async () => {
+    festival = await createFestival(server);
     const firstStart = Date.parse(festival.getStart("06:00"));
-    const items = await festival.publishSchedule(
+    items = await festival.publishSchedule(
       Array.from({ length: 3000 }, (_, index) =>
         buildPerformance(
           festival.entry,
@@ -170,16 +173,19 @@ describe("with 3,000 items in one day", () => {
         ),
       ),
     );
+  });
+
+  async function launchLongSchedule() {
     // Each row renders exactly one CardSegment.
     const renderSegment = jest.spyOn(CardSegment, "default");
     await launchApp(server, { url: festival.url });
     await screen.findByText("● Live");
     await screen.findByText("2 · Mia T.");
-    return { ...festival, items, renderSegment };
+    return renderSegment;
   }
 
   test("at most 40 rows are mounted", async () => {
-    await watchLongSchedule();
+    await launchLongSchedule();
 
     expect(screen.getAllByTestId("schedule-row").length).toBeLessThanOrEqual(
       40,
@@ -187,11 +193,12 @@ describe("with 3,000 items in one day", () => {
   });
 
   test("an update that moves a row renders at most 3 rows", async () => {
-    const { items, editItem, getStart, renderSegment } =
-      await watchLongSchedule();
+    const renderSegment = await launchLongSchedule();
     renderSegment.mockClear();
 
-    await editItem(items[1], { currentStart: getStart("06:02") });
+    await festival.editItem(items[1], {
+      currentStart: festival.getStart("06:02"),
+    });
 
     await screen.findByLabelText(
       "2 · Mia T., River Song, was 06:00, now 06:02",

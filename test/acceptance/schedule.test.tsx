@@ -179,6 +179,17 @@ test("Entry Detail shows the number, time, stage and when check-in opens", async
   ).toBeOnTheScreen();
 });
 
+test("an entry's row shows its time on stage", async () => {
+  const { user, competition } = await arrangeSchedule();
+
+  await launchApp(server, {
+    user,
+    url: `/competitions/${competition.id}/entries`,
+  });
+
+  expect(await screen.findByText(/10:00/)).toBeOnTheScreen();
+});
+
 test("the calendar file goes to the share sheet", async () => {
   const { user } = await arrangeSchedule();
   const { fileTransfer } = await launchApp(server, { user, url: "/schedule" });

@@ -70,7 +70,7 @@ export function buildBreak(
 }
 
 /** The paid entry behind `buildItem(itemId)`, with only the fields that schedules read. */
-export function buildEntry(
+export function buildItemEntry(
   itemId: string,
   performerNames = ["Mia Tane"],
   overrides: Partial<Schemas["Entry"]> = {},

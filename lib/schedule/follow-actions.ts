@@ -8,7 +8,7 @@ import {
 import type { ScheduleItem } from "./items";
 
 /** The follow functions keep their identity, so that a heart renders only its own row again. */
-interface ScheduleHearts {
+interface FollowActions {
   followedIds: Set<string>;
   followItem(item: ScheduleItem, isFollowed: boolean): void;
   followSection(item: ScheduleItem, isFollowed: boolean): void;
@@ -17,7 +17,7 @@ interface ScheduleHearts {
   clearSharedItem(): void;
 }
 
-export function useScheduleHearts(): ScheduleHearts {
+export function useFollowActions(): FollowActions {
   const favourites = useFavourites();
   const setFavourite = useSetFavourite();
   const [sharedItem, setSharedItem] = useState<ScheduleItem | null>(null);

@@ -3,9 +3,9 @@ import { useAtom } from "jotai";
 import { useEffect, useState } from "react";
 import { createStoredAtom } from "@/lib/storage/stored-atom";
 
-const MAX_REMEMBERED_ENTRY_COUNT = 1000;
+const MAX_STORED_ENTRY_COUNT = 1000;
 
-const celebratedEntryIdsAtom = createStoredAtom<string[]>(
+const revealedEntryIdsAtom = createStoredAtom<string[]>(
   "user",
   "celebrated-entry-ids",
   [],
@@ -13,18 +13,16 @@ const celebratedEntryIdsAtom = createStoredAtom<string[]>(
 
 /** True for as long as the first showing of an entry's result stays mounted, which also gives a haptic. */
 export function useFirstReveal(entryId: string): boolean {
-  const [celebratedEntryIds, setCelebratedEntryIds] = useAtom(
-    celebratedEntryIdsAtom,
-  );
-  const [isFirstReveal] = useState(() => !celebratedEntryIds.includes(entryId));
+  const [revealedEntryIds, setRevealedEntryIds] = useAtom(revealedEntryIdsAtom);
+  const [isFirstReveal] = useState(() => !revealedEntryIds.includes(entryId));
 
   useEffect(() => {
     if (!isFirstReveal) return;
-    setCelebratedEntryIds((entryIds) =>
-      [...entryIds, entryId].slice(-MAX_REMEMBERED_ENTRY_COUNT),
+    setRevealedEntryIds((entryIds) =>
+      [...entryIds, entryId].slice(-MAX_STORED_ENTRY_COUNT),
     );
     void notificationAsync(NotificationFeedbackType.Success);
-  }, [isFirstReveal, entryId, setCelebratedEntryIds]);
+  }, [isFirstReveal, entryId, setRevealedEntryIds]);
 
   return isFirstReveal;
 }
