@@ -24,6 +24,7 @@ import { useEntry, type Entry } from "@/lib/entries/queries";
 import { canPrepare, isEntered } from "@/lib/entries/readiness";
 import { getWithdrawalLabel } from "@/lib/entries/withdrawal";
 import { useOpenTab } from "@/lib/navigation";
+import { useResultSummaries } from "@/lib/results/queries";
 import { formatDate, getDateInZone } from "@/lib/time";
 import EntryDetailsCard from "./EntryDetailsCard";
 import EntrySummaryCard from "./EntrySummaryCard";
@@ -66,16 +67,22 @@ function EntryContent({ entry }: { entry: Entry }): ReactElement {
   const [task, setTask] = useState<EntryTask | null>(null);
   const isOpen = canPrepare(entry, now);
   const hasStarted = Date.parse(entry.competition.startsAt) <= now;
+  // Until the result is out, the time on stage and check-in come first.
+  const hasResult = useResultSummaries().data?.some(
+    ({ entryId }) => entryId === entry.id,
+  );
+  const resultCard = (
+    <Card>
+      <EntryResultRow entryId={entry.id} />
+    </Card>
+  );
 
   return (
     <>
       <EntryPaymentCard entryId={entry.id} />
-      {hasStarted && isEntered(entry) && (
-        <Card>
-          <EntryResultRow entryId={entry.id} />
-        </Card>
-      )}
+      {hasResult && resultCard}
       <EntrySummaryCard entry={entry} now={now} />
+      {!hasResult && hasStarted && isEntered(entry) && resultCard}
       {(entry.music || (isOpen && entry.section.requiresMusic)) && (
         <>
           <SectionHeading

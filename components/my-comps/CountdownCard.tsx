@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import HighlightCard from "@/components/ui/HighlightCard";
+import Icon from "@/components/ui/Icon";
 import Text from "@/components/ui/Text";
 import Touchable from "@/components/ui/Touchable";
 import {
@@ -45,12 +46,19 @@ export default function CountdownCard({
         <Text variant="heading" color="onHighlight">
           {competition.name}
         </Text>
-        <Text variant="caption" color="onHighlightMuted">
-          {joinParts(
-            formatDateRange(competition.startDate, competition.endDate),
-            formatCount(entries.length, "entry", "entries"),
-          )}
-        </Text>
+        <View style={styles.footer}>
+          <Text
+            variant="caption"
+            color="onHighlightMuted"
+            style={styles.summary}
+          >
+            {joinParts(
+              formatDateRange(competition.startDate, competition.endDate),
+              formatCount(entries.length, "entry", "entries"),
+            )}
+          </Text>
+          <Icon name="chevronRight" color="onHighlight" size={18} />
+        </View>
       </HighlightCard>
     </Touchable>
   );
@@ -63,4 +71,6 @@ const styles = StyleSheet.create({
     alignItems: "baseline",
     columnGap: spacing.sm,
   },
+  footer: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  summary: { flex: 1 },
 });

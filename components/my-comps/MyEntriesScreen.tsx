@@ -78,7 +78,7 @@ export default function MyEntriesScreen(): ReactElement {
       <Card>
         <ListRow
           title={formatDateRange(competition.startDate, competition.endDate)}
-          subtitle={`${competition.venueName}\nDetails, sections and tickets`}
+          subtitle={`${competition.venueName}\nCompetition details`}
           leading={<CalendarTile date={competition.startDate} />}
           onPress={openCompetition}
         />
@@ -94,7 +94,7 @@ export default function MyEntriesScreen(): ReactElement {
       />
       {entries.length >= MIN_SEARCHABLE_ENTRY_COUNT && (
         <SearchField
-          label="Search by name, title or section"
+          label="Name, title or section"
           value={searchText}
           onChangeText={setSearchText}
         />

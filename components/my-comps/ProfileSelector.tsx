@@ -101,7 +101,7 @@ function ProfileOptions({
     <>
       <View style={styles.search}>
         <SearchField
-          label="Search performers and groups"
+          label="Search by name"
           value={searchText}
           onChangeText={setSearchText}
         />

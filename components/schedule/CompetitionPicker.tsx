@@ -16,7 +16,6 @@ import {
   type PickerGroup,
   type PickerRow,
 } from "@/lib/schedule/picker";
-import { joinParts } from "@/lib/text";
 import { spacing } from "@/lib/theme";
 import { formatDateRange } from "@/lib/time";
 
@@ -63,7 +62,7 @@ export default function CompetitionPicker({
         >
           <ListRow
             title={name}
-            subtitle={joinParts(formatDateRange(startDate, endDate), venueName)}
+            subtitle={`${formatDateRange(startDate, endDate)}\n${venueName}`}
             leading={<CalendarTile date={startDate} />}
             trailing={id === selectedId ? <Icon name="check" /> : runningBadge}
             onPress={() => onSelect(id)}

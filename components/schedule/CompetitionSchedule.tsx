@@ -139,7 +139,7 @@ function NotPublishedState({
       />
       {onSwitch && (
         <Button
-          label="Choose another competition"
+          label="Switch competition"
           variant="secondary"
           onPress={onSwitch}
         />

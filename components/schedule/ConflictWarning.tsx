@@ -39,7 +39,7 @@ export default function ConflictWarning({
   const { eventDay, currentStart } = nextConflict.first;
   const summary = joinParts(
     describeConflict(nextConflict),
-    `${formatDate(eventDay, "EEE")} ${formatClockTime(currentStart, timeZone)}`,
+    `${formatDate(eventDay, "EEE")}\u00a0${formatClockTime(currentStart, timeZone)}`,
     laterConflicts.length > 0 && `${laterConflicts.length} more`,
   );
 

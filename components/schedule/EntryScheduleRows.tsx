@@ -59,8 +59,8 @@ export default function EntryScheduleRows({
             title="No time yet"
             subtitle={
               schedule
-                ? "The host hasn’t placed this entry in the schedule"
-                : "It will show here when the schedule is published"
+                ? "The host hasn’t scheduled this entry"
+                : "Schedule not yet published"
             }
             leading={<IconTile icon="clock" tone="neutral" />}
           />

@@ -66,7 +66,7 @@ export default function NoRowsState({
   if (filters.isOwnOnly) {
     return (
       <EmptyState
-        icon="star"
+        icon="calendar"
         title={`Nothing of yours on ${day}`}
         message="Tap the heart on a section, break or competitor to follow it here."
       >

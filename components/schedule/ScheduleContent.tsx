@@ -21,7 +21,7 @@ import SectionRow from "./SectionRow";
 import UpNextCard from "./UpNextCard";
 
 /** On a shorter screen, or with larger text, a pinned Up next card would leave the list no room. */
-const MIN_PINNED_HEIGHT = 620;
+const MIN_PINNED_HEIGHT = 660;
 
 interface ScheduleContentProps {
   /** At least one. */

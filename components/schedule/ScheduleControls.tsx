@@ -28,7 +28,6 @@ export default function ScheduleControls({
 }: ScheduleControlsProps): ReactElement {
   const requireSession = useRequireSession();
   const [isStageSheetOpen, setIsStageSheetOpen] = useState(false);
-  const stageLabel = filters.stageName ?? ALL_STAGES_LABEL;
 
   if (filters.searchText !== null) {
     return (
@@ -85,8 +84,8 @@ export default function ScheduleControls({
         {stageNames.length > 1 && (
           <Chip
             kind="menu"
-            label={stageLabel}
-            accessibilityLabel={`Stage: ${stageLabel}`}
+            label={filters.stageName ?? "Stage"}
+            accessibilityLabel={`Stage: ${filters.stageName ?? ALL_STAGES_LABEL}`}
             isSelected={filters.stageName !== null}
             onPress={() => setIsStageSheetOpen(true)}
           />

@@ -7,6 +7,7 @@ import Touchable from "@/components/ui/Touchable";
 import {
   getUpNextDetail,
   getUpNextHeadline,
+  getUpNextSubject,
   type UpNext,
 } from "@/lib/schedule/up-next";
 import { joinParts } from "@/lib/text";
@@ -33,12 +34,13 @@ export default function UpNextCard({
     hasSeveralStages && item.stageName,
   );
   const headline = getUpNextHeadline(upNext, timeZone);
+  const subject = getUpNextSubject(upNext);
   const detail = getUpNextDetail(upNext, timeZone, now);
 
   return (
     <HighlightCard style={styles.card}>
       <Touchable
-        aria-label={`${overline}: ${headline}, ${detail}`}
+        aria-label={`${overline}: ${headline}, ${subject}, ${detail}`}
         aria-live="polite"
         onPress={() => onPress()}
         style={styles.summary}
@@ -48,6 +50,9 @@ export default function UpNextCard({
         </Text>
         <Text variant="title" color="onHighlight">
           {headline}
+        </Text>
+        <Text variant="label" color="onHighlight" numberOfLines={2}>
+          {subject}
         </Text>
         <Text variant="caption" color="onHighlightMuted">
           {detail}
@@ -63,8 +68,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
+    gap: spacing.sm,
     paddingVertical: spacing.md,
   },
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: 190, gap: 2 },

@@ -26,7 +26,7 @@ export default function PairingPanel({
     : 0;
   const hint = pairing
     ? "That code has expired. Tap for a new one."
-    : "Get a code to type in its browser";
+    : "Get a pairing code";
 
   if (pairing && remainingSeconds > 0)
     return (

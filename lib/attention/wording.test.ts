@@ -27,12 +27,12 @@ test.each([
   [
     { kind: "payment", invoiceNumber: "INV-1" },
     "Pay your £9.00 invoice",
-    "Harbour · due 2 Jul",
+    "Harbour · due\u00a02\u00a0Jul",
   ],
   [
     { kind: "music", dueAt: "2027-06-20T00:00:00Z" },
     "Add Ana’s music",
-    "Tap Solo · was due 20 Jun",
+    "Tap Solo · was due\u00a020\u00a0Jun",
   ],
   [
     { kind: "questions", unansweredCount: 2 },

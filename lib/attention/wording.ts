@@ -118,7 +118,9 @@ function isOverdue({ dueAt }: AttentionItem, now: number): boolean {
 
 function formatDueDate(item: AttentionItem, now: number): string {
   const date = formatDate(getDateInZone(item.dueAt, item.timeZone), "d MMM");
-  return isOverdue(item, now) ? `was due ${date}` : `due ${date}`;
+  // No-break spaces keep the day and the month on one line.
+  const deadline = `due ${date}`.replaceAll(" ", "\u00a0");
+  return isOverdue(item, now) ? `was ${deadline}` : deadline;
 }
 
 /** Rounds down, so that it never promises more time than is left. */

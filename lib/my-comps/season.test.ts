@@ -40,6 +40,14 @@ test("the next competition skips finished and waitlist-only ones", () => {
   expect(findNextCompetition(entries, NOW).competition.id).toBe("2027-07-09");
 });
 
+test("the next competition counts a waitlisted entry, and no withdrawn one", () => {
+  const entries = ["paid", "waitlisted", "withdrawn"].map((status) =>
+    buildEntry({ status }),
+  );
+
+  expect(findNextCompetition(entries, NOW).entries).toHaveLength(2);
+});
+
 test("seasons list upcoming competitions first, then finished ones by year", () => {
   const dates = [
     "2026-06-01",

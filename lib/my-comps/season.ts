@@ -1,6 +1,6 @@
 import { hasFinished } from "@/lib/competitions/entry-window";
 import type { Entry } from "@/lib/entries/queries";
-import { isEntered } from "@/lib/entries/readiness";
+import { canPrepare, isEntered } from "@/lib/entries/readiness";
 import { formatCount, joinParts } from "@/lib/text";
 import { countDaysUntil } from "@/lib/time";
 
@@ -57,16 +57,14 @@ function groupByCompetition(entries: Entry[]): CompetitionEntries[] {
   );
 }
 
-/** The running or next competition in which an entry has a place. */
+/** The running or next competition in which an entry has a place, with every entry that is not withdrawn. */
 export function findNextCompetition(
   entries: Entry[],
   now: number,
 ): CompetitionEntries | undefined {
   return groupByCompetition(
-    entries.filter(
-      (entry) => isEntered(entry) && !hasFinished(entry.competition, now),
-    ),
-  )[0];
+    entries.filter((entry) => canPrepare(entry, now)),
+  ).find((group) => group.entries.some(isEntered));
 }
 
 /** Upcoming competitions come first, soonest first; then finished ones, latest first. */

@@ -10,7 +10,12 @@ import {
 import type { ScheduleItem } from "./items";
 import { findOwnEntries } from "./own-items";
 import { groupStageDays } from "./stages";
-import { findUpNext, getUpNextDetail, getUpNextHeadline } from "./up-next";
+import {
+  findUpNext,
+  getUpNextDetail,
+  getUpNextHeadline,
+  getUpNextSubject,
+} from "./up-next";
 
 function describeUpNext(
   items: ScheduleItem[],
@@ -67,15 +72,20 @@ test("names the day until it comes", () => {
   ]);
 });
 
+test("names the performance by its number and title", () => {
+  const item = buildItem("mia", "10:00", { competitorNumber: "43" });
+  const entry = buildItemEntry("mia", undefined, { title: "River Song" });
+
+  expect(getUpNextSubject({ item, entry })).toBe("No. 43 · River Song");
+});
+
 test("says when the entry is on stage", () => {
-  const items = [
-    buildItem("mia", "10:00", { status: "on_stage", title: "River Song" }),
-  ];
+  const items = [buildItem("mia", "10:00", { status: "on_stage" })];
   const entries = [buildItemEntry("mia", ["Mia Tane", "Ana Tane"])];
 
   expect(describeUpNext(items, getVenueTimestamp("10:01"), entries)).toEqual([
     "Mia and Ana are on stage now",
-    "River Song · Lyrical Solo",
+    "Section 14 · Lyrical Solo",
   ]);
 });
 

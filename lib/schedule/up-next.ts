@@ -1,8 +1,12 @@
 import type { Schemas } from "@/lib/api/types";
-import { formatShortNames } from "@/lib/entries/labels";
+import { formatShortNames, getEntryHeading } from "@/lib/entries/labels";
 import { joinParts } from "@/lib/text";
 import { formatClockTime, formatDate, getDateInZone } from "@/lib/time";
-import { compareRunningOrder, type ScheduleItem } from "./items";
+import {
+  compareRunningOrder,
+  getSectionLabel,
+  type ScheduleItem,
+} from "./items";
 import { describeDelay } from "./labels";
 import type { OwnEntries } from "./own-items";
 import { getStageProgress, type StageDay } from "./stages";
@@ -75,6 +79,14 @@ export function getUpNextHeadline(
   return `${names} ${verb} on ${isOnStage ? "stage now" : `at ${time}`}`;
 }
 
+/** `No. 43 · River Song`, since a performer can be on many times in a day. */
+export function getUpNextSubject({ item, entry }: UpNext): string {
+  return joinParts(
+    item.competitorNumber && `No. ${item.competitorNumber}`,
+    getEntryHeading(entry),
+  );
+}
+
 /** `2 to go · running 25 min late`; before the day, the date replaces the count. */
 export function getUpNextDetail(
   upNext: UpNext,
@@ -82,7 +94,7 @@ export function getUpNextDetail(
   now: number,
 ): string {
   const { item, isOnStage, precedingCount } = upNext;
-  if (isOnStage) return joinParts(item.title, item.sectionName);
+  if (isOnStage) return getSectionLabel(item);
   const delay = describeDelay(item, timeZone);
   if (item.eventDay > getDateInZone(now, timeZone)) {
     return joinParts(formatDate(item.eventDay, "EEEE d MMMM"), delay);

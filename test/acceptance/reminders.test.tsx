@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor, within } from "@testing-library/react-native";
 import { runBackgroundSync } from "@/lib/notifications/background-sync";
 import { getRuntime } from "@/lib/runtime";
 import { formatClockTime } from "@/lib/time";
@@ -108,5 +108,7 @@ test("tapping the reminder opens its row", async () => {
 
   adapters.pushGateway.tapNotification(reminder);
 
-  expect(await screen.findByText("River Song")).toBeOnTheScreen();
+  expect(
+    within(await screen.findByTestId("target-row")).getByText("River Song"),
+  ).toBeOnTheScreen();
 });

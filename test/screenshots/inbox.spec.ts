@@ -73,31 +73,3 @@ test("inbox without messages", async ({ page, server, openApp }) => {
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
   await captureState(page, "inbox/error");
 });
-
-test("notification settings and alert setup", async ({
-  page,
-  server,
-  openApp,
-}) => {
-  await openApp("/notification-settings", await createUser(server));
-  await expect(page.getByText("Alerts off")).toBeVisible();
-  await captureState(page, "notifications/settings");
-  await page.getByText(/always reach your inbox/).scrollIntoViewIfNeeded();
-  await captureState(page, "notifications/channels");
-
-  await page.getByRole("button", { name: /Alert Setup/ }).click();
-  await page.getByRole("checkbox", { name: "Auckland" }).click();
-  await captureState(page, "alerts/regions");
-  await page.getByRole("radio", { name: "Country" }).click();
-  await page.getByRole("radio", { name: "United States" }).click();
-  await captureState(page, "alerts/country");
-  await page.getByRole("radio", { name: "Regions" }).click();
-  await page.getByLabel("Search regions").fill("new");
-  await captureState(page, "alerts/region-search");
-  await page.getByRole("radio", { name: "Distance" }).click();
-  await captureState(page, "alerts/distance-unset");
-  await page.getByRole("button", { name: "Use my location" }).click();
-  await captureState(page, "alerts/distance");
-  await page.getByRole("switch").click();
-  await captureState(page, "alerts/off");
-});

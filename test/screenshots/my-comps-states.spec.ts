@@ -43,7 +43,7 @@ test("a studio with long names", async ({ page, server, openApp }) => {
   await page.getByText("Show all 31").waitFor();
   await captureState(page, "preparation/studio");
   await page.getByRole("button", { name: "Next competition" }).click();
-  await page.getByLabel("Search by name").fill("aroha");
+  await page.getByLabel("Name, title or section").fill("aroha");
   await captureState(page, "preparation/studio-search");
   await page.getByRole("button", { name: LONG_NAME }).click();
   await page.getByText("Ready for the day").waitFor();
@@ -59,7 +59,13 @@ test("loading, error and a missing entry", async ({
   await openApp("/(my-comps)/entries/unknown", user);
   await page.getByText("We couldn’t find that entry").waitFor();
   await captureState(page, "preparation/entry-missing");
+  await openApp("/(my-comps)/entries/unknown");
+  await page.getByText("Sign in to see this").waitFor();
+  await captureState(page, "preparation/entry-guest");
   await page.route(`${server.url}/entries`, () => {});
+  await openApp("/(my-comps)/entries/unknown", user);
+  await page.getByRole("progressbar", { name: "Loading" }).waitFor();
+  await captureState(page, "preparation/entry-loading");
   await openApp("/my-comps", user);
   await page.getByRole("progressbar", { name: "Loading" }).waitFor();
   await captureState(page, "preparation/my-comps-loading");

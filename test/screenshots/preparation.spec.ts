@@ -2,6 +2,7 @@ import { drawSignature } from "../browser/support/drawing";
 import { test } from "../browser/support/fixtures";
 import { captureState } from "../browser/support/screenshots";
 import {
+  createEmailAddress,
   createHostClient,
   createPaidEntry,
   createPerformer,
@@ -15,6 +16,10 @@ import {
   WAIVER_TEXT,
 } from "../support/preparation";
 import { getUploadFixturePath } from "../support/upload-fixtures";
+import { createTextCapture } from "./support/capture-text";
+import { chooseFile, clickButton, closeSheet } from "./support/controls";
+
+const captureText = createTextCapture("preparation");
 
 const EVERY_TASK = {
   competition: {
@@ -33,26 +38,6 @@ const EVERY_TASK = {
     ],
   },
 };
-
-function clickButton(page, name) {
-  return page.getByRole("button", { name }).first().click();
-}
-
-async function captureWhenVisible(page, text, name) {
-  await page.getByText(text).last().waitFor();
-  await captureState(page, `preparation/${name}`);
-}
-
-async function closeSheet(page) {
-  await clickButton(page, "Close");
-  await page.getByRole("dialog").waitFor({ state: "detached" });
-}
-
-async function chooseFile(page, buttonName, fixture) {
-  const chooser = page.waitForEvent("filechooser");
-  await clickButton(page, buttonName);
-  await (await chooser).setFiles(getUploadFixturePath(fixture));
-}
 
 /** Adds a sister, a duo, an invoice and a waitlist invitation to an account with one solo. */
 async function arrangeFamily(server) {
@@ -100,69 +85,82 @@ async function arrangeFamily(server) {
 
 test("My Comps without tasks", async ({ page, server, openApp }) => {
   await openApp("/my-comps");
-  await captureWhenVisible(page, "Your season, in one place", "my-comps-guest");
+  await captureText(page, "Your season, in one place", "my-comps-guest");
   const user = await createUser(server);
   await createPerformer(user);
   await openApp("/my-comps", user);
-  await captureWhenVisible(page, "No entries yet", "my-comps-empty");
+  await captureText(page, "No entries yet", "my-comps-empty");
   await openApp("/my-comps", (await arrangeSolo(server)).user);
-  await captureWhenVisible(page, "You’re all set", "my-comps-done");
+  await captureText(page, "You’re all set", "my-comps-done");
 });
 
 test("My Comps of a family", async ({ page, server, openApp }) => {
   const user = await arrangeFamily(server);
   await openApp("/my-comps", user);
-  await captureWhenVisible(page, "A place opened up", "my-comps");
+  await captureText(page, "A place opened up", "my-comps");
   await clickButton(page, "Add Mia’s music");
-  await captureWhenVisible(page, "Choose from this phone", "music-sheet");
+  await captureText(page, "Choose from this phone", "music-sheet");
   await closeSheet(page);
   for (const name of ["Tui Walker", "Siân Glyndŵr"])
     await createPerformer(user, { name });
   await page.getByText("Siân Glyndŵr").scrollIntoViewIfNeeded();
   await captureState(page, "preparation/season");
   await clickButton(page, "Whose season");
-  await captureWhenVisible(page, "Whose season?", "season-profiles");
+  await captureText(page, "Whose season?", "season-profiles");
   await closeSheet(page);
   await clickButton(page, "Next competition");
-  await captureWhenVisible(page, "Side by Side", "competition-entries");
+  await captureText(page, "Side by Side", "competition-entries");
+  await clickButton(page, "Back");
+  await page.context().setOffline(true);
+  await page.getByText("Next competition").scrollIntoViewIfNeeded();
+  await captureText(page, "You’re offline", "my-comps-offline");
 });
 
-test("Entry Detail and its music", async ({ page, server, openApp }) => {
+test("Entry Detail and its music", async ({
+  page,
+  server,
+  openApp,
+  allowHttpError,
+}) => {
+  allowHttpError(400, /\/files$/);
   const { user, entry } = await arrangeSolo(server, EVERY_TASK);
   await openApp(`/(my-comps)/entries/${entry.id}`, user);
   await clickButton(page, "Upload from computer");
-  await captureWhenVisible(page, "Code expires in", "entry-pairing");
+  await captureText(page, "Code expires in", "entry-pairing");
   await chooseFile(page, "Choose from this phone", "not-audio/text.mp3");
-  await captureWhenVisible(page, "not an audio file", "entry-refused");
+  await captureText(page, "not an audio file", "entry-refused");
   await page.route("**/files", () => {});
   await chooseFile(page, "Choose another file", "audio/pcm.wav");
-  await captureWhenVisible(page, "Cancel upload", "entry-uploading");
+  await captureText(page, "Cancel upload", "entry-uploading");
   await clickButton(page, "Cancel upload");
   await page.unrouteAll({ behavior: "ignoreErrors" });
   await chooseFile(page, "Choose from this phone", "audio/Pōkarekare 🎵.mp3");
-  await captureWhenVisible(page, "Replace", "entry-music");
+  await captureText(page, "Replace", "entry-music");
   await clickButton(page, "Remove music");
   await clickButton(page, "Use an earlier upload");
-  await captureWhenVisible(page, "Pōkarekare", "entry-earlier-uploads");
+  await captureText(page, /^0:02 · /, "entry-earlier-uploads");
   await page.context().setOffline(true);
-  await captureWhenVisible(page, "Connect to upload", "entry-offline");
+  await captureText(page, "Connect to upload", "entry-offline");
 });
 
 test("Entry Detail's sheets", async ({ page, server, openApp }) => {
   const { user, entry } = await arrangeSolo(server, EVERY_TASK);
   await openApp(`/(my-comps)/entries/${entry.id}`, user);
   await clickButton(page, "Host questions");
-  await captureWhenVisible(page, "Any props?", "questions");
+  await captureText(page, "Any props?", "questions");
   await closeSheet(page);
   await clickButton(page, "Withdraw entry");
-  await captureWhenVisible(page, "give up this place", "withdrawal");
+  await captureText(page, "give up this place", "withdrawal");
   await closeSheet(page);
   await captureState(page, "preparation/entry-details");
   await clickButton(page, /^Waiver/);
-  await captureWhenVisible(page, "Sign now", "waiver");
+  await captureText(page, "Sign now", "waiver");
   await clickButton(page, "Send to a guardian");
-  await captureWhenVisible(page, "Send waiver", "waiver-guardian");
-  await clickButton(page, "Previous step");
+  await captureText(page, "Send waiver", "waiver-guardian");
+  await page.getByLabel("Guardian’s email").fill(createEmailAddress());
+  await clickButton(page, "Send waiver");
+  await clickButton(page, /not signed yet/);
+  await captureText(page, "Resend or change address", "waiver-sent");
   await clickButton(page, "Sign now");
   await page.getByLabel("Your full name").fill("Hana Tane");
   await drawSignature(page);
@@ -170,10 +168,15 @@ test("Entry Detail's sheets", async ({ page, server, openApp }) => {
   await clickButton(page, "Agree and sign");
   await page.getByRole("dialog").waitFor({ state: "detached" });
   await clickButton(page, /^Waiver/);
-  await captureWhenVisible(page, "One signature covers", "waiver-signed");
+  await captureText(page, "One signature covers", "waiver-signed");
+  await closeSheet(page);
+  await clickButton(page, "Withdraw entry");
+  await clickButton(page, "Yes, withdraw entry");
+  await captureText(page, "Withdrawn", "entry-withdrawn");
 });
 
-test("the server's pages", async ({ page, server }) => {
+test("the server's pages", async ({ page, server, allowHttpError }) => {
+  allowHttpError(404, /\/waivers\/unknown$/);
   const solo = await arrangeSolo(server, EVERY_TASK);
   const { code } = await solo.user.client.post(
     `/entries/${solo.entry.id}/pairing-codes`,
@@ -185,13 +188,13 @@ test("the server's pages", async ({ page, server }) => {
   await page
     .getByLabel("Drop your music here")
     .setInputFiles(getUploadFixturePath("audio/pcm.wav"));
-  await captureWhenVisible(page, "is uploaded", "page-upload");
+  await captureText(page, "is uploaded", "page-upload");
   await page.goto(await requestWaiverLink(server, solo));
   await page.getByLabel("Your full name").fill("Rewi Tane");
   await drawSignature(page);
   await captureState(page, "preparation/page-waiver");
   await clickButton(page, "Agree and sign");
-  await captureWhenVisible(page, "Signed. Thank you!", "page-waiver-signed");
+  await captureText(page, "Signed. Thank you!", "page-waiver-signed");
   await page.goto(`${server.url}/waivers/unknown`);
   await captureState(page, "preparation/page-waiver-invalid");
 });

@@ -1,11 +1,12 @@
-import type { Page } from "@playwright/test";
 import { expect, test } from "../browser/support/fixtures";
 import { captureState } from "../browser/support/screenshots";
 import { createClient } from "../support/factories";
 import { arrangeJudgedEntry } from "../support/results";
+import { createTextCapture } from "./support/capture-text";
 
 test.use({ hasDemoData: true });
 
+const captureText = createTextCapture("results");
 const RESULT_REQUEST_PATTERN = /\/results\/[\w-]+$/;
 
 async function signInDemoFamily(server: { url: string }) {
@@ -15,13 +16,6 @@ async function signInDemoFamily(server: { url: string }) {
     password: "opening-night",
   });
   return { ...user, token, client: createClient(server, token) };
-}
-
-async function captureText(page: Page, text: string | RegExp, state: string) {
-  const element = page.getByText(text).filter({ visible: true }).first();
-  await expect(element).toBeVisible();
-  await element.scrollIntoViewIfNeeded();
-  await captureState(page, `results/${state}`);
 }
 
 test("the demo family's results", async ({ page, server, openApp }) => {

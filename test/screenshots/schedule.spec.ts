@@ -1,4 +1,3 @@
-import type { Page } from "@playwright/test";
 import { expect, test } from "../browser/support/fixtures";
 import { captureState } from "../browser/support/screenshots";
 import {
@@ -13,12 +12,9 @@ import {
   enterOtherFamily,
   getInstantInMinutes,
 } from "../support/festival";
+import { clickButton, closeSheet } from "./support/controls";
 
 const LONG_NAME = "Anastasia-Wilhelmina Te Rangihīroa Featherstonehaugh";
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name }).click();
-}
 
 /** Two stages, under way; the main stage runs 25 minutes late, and Mia is two performers away. */
 async function createRunningFestival(server) {
@@ -117,28 +113,29 @@ test("event day", async ({ page, server, openApp }) => {
   await expect(page.getByText("● Live", { exact: true })).toBeVisible();
   await captureState(page, "schedule/live");
 
-  await pressButton(page, "Check in");
+  await clickButton(page, "Check in");
   await page
     .getByRole("checkbox", { name: "Favourite Zoë W. and Tui N." })
     .click();
   await captureState(page, "schedule/duo-hearts");
-  await pressButton(page, "Close");
+  await closeSheet(page);
 
   await page.getByRole("checkbox", { name: "My Schedule Only" }).click();
   await editItem(ownDuoItem, { currentStart: getInstantInMinutes(13) });
   await expect(page.getByRole("button", { name: /^Mia has/ })).toBeVisible();
   await captureState(page, "schedule/mine-with-conflict");
-  await pressButton(page, /^Mia has/);
+  await clickButton(page, /^Mia has/);
   await captureState(page, "schedule/conflicts");
-  await pressButton(page, "Close");
+  await closeSheet(page);
 
-  await pressButton(page, "Download the schedule");
+  await clickButton(page, "Download the schedule");
   await captureState(page, "schedule/downloads");
-  await pressButton(page, "Close");
+  await closeSheet(page);
 
   await page.context().setOffline(true);
   await page.getByRole("radio").last().click();
   await expect(page.getByText(/You’re offline/)).toBeVisible();
+  await expect(page.getByRole("button", { name: "Jump to now" })).toBeHidden();
   await captureState(page, "schedule/offline-nothing-of-yours");
   await page.context().setOffline(false);
 
@@ -157,11 +154,17 @@ test("guest", async ({ page, server, openApp }) => {
     .getByRole("button", { name: /Harbour Dance Festival/ })
     .last()
     .click();
-  await pressButton(page, /Switch competition/);
+  await clickButton(page, /Switch competition/);
   await captureState(page, "schedule/switcher");
-  await pressButton(page, "Close");
+  await closeSheet(page);
 
-  await pressButton(page, "Search the schedule");
+  await page.getByRole("checkbox", { name: "Rehearsals" }).click();
+  await captureState(page, "schedule/rehearsals");
+  await clickButton(page, /^Stage/);
+  await captureState(page, "schedule/stages");
+  await closeSheet(page);
+
+  await clickButton(page, "Search the schedule");
   await page.getByRole("textbox").fill("light");
   await captureState(page, "schedule/search");
 });
@@ -201,7 +204,8 @@ test("long names and many days", async ({ page, server, openApp }) => {
 });
 
 test("loading and error", async ({ page, server, openApp }) => {
-  const { url } = await createFestival(server);
+  const { url, publishSchedule, getStart } = await createFestival(server);
+  await publishSchedule([buildBreakItem("Lunch", getStart("12:00"))]);
   await page.route(`${server.url}/competitions/*/schedule`, () => undefined);
   await openApp(url);
   await expect(page.getByText(/Times in/)).toBeVisible();

@@ -74,7 +74,8 @@ export function listReleasedSummaries(
 ): ResultSummary[] {
   return database
     .all<Row<ResultSummary>>(
-      `SELECT ${PERFORMANCE_COLUMNS}, profileIds, performerIds, placing, placingLabel, awards
+      `SELECT ${PERFORMANCE_COLUMNS}, profileIds, performerIds, placing, placingLabel, awards,
+         reportVersion
        ${FROM_RELEASED_RESULTS} WHERE entries.userId = :userId
        ORDER BY competitions.startDate DESC, placing NULLS LAST, placingLabel IS NULL, entries.id`,
       { userId },

@@ -42,7 +42,12 @@ describe("a release", () => {
     await releaseSection();
 
     expect((await user.client.get("/results")).body.items).toMatchObject([
-      { placing: 1, awards: RESULT_INPUT.awards, performerIds: [performer.id] },
+      {
+        placing: 1,
+        awards: RESULT_INPUT.awards,
+        performerIds: [performer.id],
+        reportVersion: 1,
+      },
     ]);
   });
 

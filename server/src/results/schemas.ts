@@ -158,6 +158,7 @@ export const resultSummarySchema = z
     ...publicResultShape,
     profileIds: z.array(idSchema),
     performerIds: z.array(idSchema),
+    reportVersion: z.int(),
   })
   .meta({ id: "ResultSummary" });
 export type ResultSummary = z.infer<typeof resultSummarySchema>;
