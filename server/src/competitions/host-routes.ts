@@ -1,5 +1,6 @@
 import { announceCompetition } from "../alerts/service.ts";
 import type { Context } from "../context.ts";
+import { endInvitesByStart } from "../entries/waitlist.ts";
 import { describeUploadBody } from "../files/schemas.ts";
 import { deleteFile } from "../files/service.ts";
 import { getFilePath } from "../files/storage.ts";
@@ -79,7 +80,11 @@ export const routes: Route[] = [
     body: competitionChangesSchema,
     response: hostCompetitionSchema,
     handler: (context, { hostId, params, body }) =>
-      addPosterUrl(context, editCompetition(context, hostId, params.id, body)),
+      context.database.transaction(() => {
+        const competition = editCompetition(context, hostId, params.id, body);
+        endInvitesByStart(context, competition);
+        return addPosterUrl(context, competition);
+      }),
   }),
   defineRoute({
     operationId: "deleteCompetition",

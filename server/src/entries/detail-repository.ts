@@ -1,4 +1,5 @@
 import type { Database } from "../database/database.ts";
+import { selectProfileList } from "../profiles/list-query.ts";
 import type { Entry, EntryStatus, HostEntry } from "./schemas.ts";
 
 /** What the database knows of an entry. The service adds what depends on the time. */
@@ -22,8 +23,7 @@ function selectBoolean(condition: string): string {
 }
 
 function selectProfiles(idsColumn: string, fields: string): string {
-  return `(SELECT json_group_array(json_object(${fields}))
-           FROM json_each(${idsColumn}) AS ids CROSS JOIN profiles p ON p.id = ids.value)`;
+  return selectProfileList(idsColumn, `json_object(${fields})`);
 }
 
 function selectFile(idColumn: string): string {
@@ -32,7 +32,7 @@ function selectFile(idColumn: string): string {
            FROM files WHERE id = ${idColumn})`;
 }
 
-const NAME_FIELDS = "'id', p.id, 'name', p.name";
+const NAME_FIELDS = "'id', profiles.id, 'name', profiles.name";
 
 const SECTION = `json_object(
   'id', s.id, 'name', s.name, 'sectionNumber', s.sectionNumber, 'kind', s.kind,
@@ -97,7 +97,7 @@ const SELECT_FOR_HOST = `
   SELECT json_object(${DETAIL_FIELDS}, 'contactName', u.displayName, 'contactEmail', u.email,
     'performers', ${selectProfiles(
       "e.performerIds",
-      `${NAME_FIELDS}, 'school', p.school, 'dateOfBirth', p.dateOfBirth`,
+      `${NAME_FIELDS}, 'school', profiles.school, 'dateOfBirth', profiles.dateOfBirth`,
     )}) AS json
   FROM ${DETAIL_TABLES} JOIN users u ON u.id = e.userId
   WHERE e.competitionId = :competitionId AND e.id > :cursor AND ${IS_LISTED}

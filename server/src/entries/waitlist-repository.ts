@@ -90,3 +90,20 @@ export function listWaitingUserIds(
     )
     .map((row) => row.userId);
 }
+
+/** Returns the entries whose open invite ended after `deadline`, and now ends at it. */
+export function shortenOpenInvites(
+  database: Database,
+  competitionId: string,
+  deadline: string,
+): string[] {
+  return database
+    .all<{ entryId: string }>(
+      `UPDATE waitlist_invites SET expiresAt = :deadline
+       WHERE state = 'open' AND expiresAt > :deadline
+         AND (SELECT competitionId FROM entries WHERE id = entryId) = :competitionId
+       RETURNING entryId`,
+      { competitionId, deadline },
+    )
+    .map((row) => row.entryId);
+}

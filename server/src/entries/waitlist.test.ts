@@ -15,36 +15,10 @@ import {
   requestOrder,
   withdrawEntry,
 } from "../../test/support/orders.ts";
+import { arrangeQueue } from "../../test/support/waitlist.ts";
 
 const INVITE_MINUTES = 48 * 60;
 const COMPETITION_START = "2027-07-08T12:00:00.000Z";
-
-/** A section whose one place is paid for, with two accounts waiting. */
-async function arrangeQueue() {
-  const arranged = await arrangeCompetition({ section: { capacity: 1 } });
-  const { server, entrant, section } = arranged;
-  const [paidEntry] = (await createPaidOrder(entrant, [section])).entries;
-
-  async function addWaiter() {
-    const user = await createEntrant(server);
-    const entry = await joinWaitlist(user, section);
-    return {
-      user,
-      entry,
-      readEntry: () => readEntry(user, entry),
-      accept: () => user.client.post(`/entries/${entry.id}/invite/acceptance`),
-    };
-  }
-
-  return {
-    ...arranged,
-    paidEntry,
-    addWaiter,
-    first: await addWaiter(),
-    second: await addWaiter(),
-    freeCapacity: () => withdrawEntry(entrant, paidEntry),
-  };
-}
 
 describe("joining", () => {
   test("three waiting show as a count, and the next to join is fourth", async () => {

@@ -1,5 +1,6 @@
 import { getInstant } from "../clock.ts";
 import { joinNames } from "../common/text.ts";
+import type { Competition } from "../competitions/schemas.ts";
 import { getSection, getSectionAvailability } from "../competitions/service.ts";
 import type { Context } from "../context.ts";
 import { createId } from "../database/id.ts";
@@ -14,6 +15,7 @@ import {
   listDueInviteEntryIds,
   listOldestWaitlistedIds,
   listWaitingUserIds,
+  shortenOpenInvites,
 } from "./waitlist-repository.ts";
 
 const INVITE_LIFETIME_MINUTES = 48 * 60;
@@ -47,7 +49,7 @@ export function inviteWaitlistedEntries(
 }
 
 function inviteEntry(context: Context, entry: Entry): void {
-  const { startsAt, timeZone } = entry.competition;
+  const { startsAt } = entry.competition;
   if (startsAt <= getInstant(context.clock)) return;
   const lifetimeEnd = getInstant(context.clock, INVITE_LIFETIME_MINUTES);
   const expiresAt = lifetimeEnd < startsAt ? lifetimeEnd : startsAt;
@@ -61,21 +63,50 @@ function inviteEntry(context: Context, entry: Entry): void {
     status: "invited",
     withdrawalReason: null,
   });
+  notifyInvitee(
+    context,
+    entry,
+    `A place opened up in ${entry.section.name}`,
+    expiresAt,
+  );
+}
+
+function notifyInvitee(
+  context: Context,
+  entry: Entry,
+  title: string,
+  expiresAt: string,
+): void {
   const names = joinNames(entry.profiles);
+  const deadline = formatVenueDateTime(expiresAt, entry.competition.timeZone);
   notifyUser(context, {
     userId: entry.userId,
     type: "waitlist_invite",
     competitionId: entry.competitionId,
-    title: `A place opened up in ${entry.section.name}`,
-    body: `It is held for ${names} until ${formatVenueDateTime(expiresAt, timeZone)} (venue time). Accept and pay in the app, or decline so that it passes to the next in line.`,
+    title,
+    body: `It is held for ${names} until ${deadline} (venue time). Accept and pay in the app, or decline so that it passes to the next in line.`,
     target: { kind: "entry", id: entry.id },
-    deduplicationKey: `waitlist_invite:${entry.id}`,
+    deduplicationKey: `waitlist_invite:${entry.id}:${expiresAt}`,
     mail: {
       lifetimeMinutes:
         (Date.parse(expiresAt) - context.clock.now().getTime()) / 60_000,
     },
   });
   context.realtime.invalidateUser(entry.userId, ["entries"]);
+}
+
+/** Call this after a competition's dates change: no invite may outlast `startsAt`. */
+export function endInvitesByStart(
+  context: Context,
+  { id, startsAt }: Pick<Competition, "id" | "startsAt">,
+): void {
+  const entryIds = shortenOpenInvites(context.database, id, startsAt);
+  if (startsAt <= getInstant(context.clock)) return expireDueInvites(context);
+  for (const entryId of entryIds) {
+    const entry = getEntryById(context, entryId);
+    const title = `Less time to accept your place in ${entry.section.name}`;
+    notifyInvitee(context, entry, title, startsAt);
+  }
 }
 
 /** Withdraws the entries, then offers their capacity to the waitlists. Touches no money. */

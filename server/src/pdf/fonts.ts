@@ -7,57 +7,101 @@ export interface FontRun {
   text: string;
 }
 
-const PRIMARY_FONT_FILES: Record<FontWeight, string> = {
-  regular: "noto-sans/400Regular/NotoSans_400Regular.ttf",
-  bold: "noto-sans/700Bold/NotoSans_700Bold.ttf",
-};
+/** Each Unicode script here has a package named `@expo-google-fonts/noto-sans-<script>`. */
+const SCRIPTS = [
+  "Arabic",
+  "Armenian",
+  "Bengali",
+  "Devanagari",
+  "Ethiopic",
+  "Georgian",
+  "Gujarati",
+  "Gurmukhi",
+  "Hebrew",
+  "Kannada",
+  "Khmer",
+  "Lao",
+  "Malayalam",
+  "Myanmar",
+  "Sinhala",
+  "Tamil",
+  "Telugu",
+  "Thai",
+];
+const SCRIPT_FAMILIES = SCRIPTS.map((script) => ({
+  family: `Noto Sans ${script}`,
+  pattern: new RegExp(`\\p{Script_Extensions=${script}}`, "u"),
+}));
+/** Covers Latin, Greek and Cyrillic. */
+const PRIMARY_FAMILY = "Noto Sans";
 /** The Chinese font also covers Japanese. */
-const FALLBACK_FONT_FILES: Record<FontWeight, string[]> = {
-  regular: [
-    "noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf",
-    "noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf",
-  ],
-  bold: [
-    "noto-sans-sc/700Bold/NotoSansSC_700Bold.ttf",
-    "noto-sans-kr/700Bold/NotoSansKR_700Bold.ttf",
-  ],
+const FALLBACK_FAMILIES = ["Noto Sans SC", "Noto Sans KR"];
+const STYLE_NAMES: Record<FontWeight, string> = {
+  regular: "400Regular",
+  bold: "700Bold",
 };
-const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
+
+/** Printable ASCII and Latin-1, Latin Extended and the modifier letters. */
+const LATIN_PATTERN = /^[ -~\u00a0-\u02ff]*$/;
+/** A mark or a joiner is shaped together with the letter before it. */
+const ATTACHED_PATTERN = /[\p{Mark}\p{Join_Control}]/u;
 const REPLACEMENT_CHARACTER = "\ufffd";
 
 const require = createRequire(import.meta.url);
-const fontsByFile = new Map<string, Font>();
+const fontsByName = new Map<string, Font>();
+
+function openFont(family: string, weight: FontWeight): Font {
+  const packageName = family.toLowerCase().replaceAll(" ", "-");
+  const style = STYLE_NAMES[weight];
+  const fileName = `${family.replaceAll(" ", "")}_${style}.ttf`;
+  return openSync(
+    require.resolve(`@expo-google-fonts/${packageName}/${style}/${fileName}`),
+  ) as Font;
+}
 
 /** Each font is read and parsed on first use, then shared by every document. */
-function getFont(file: string): Font {
-  const font =
-    fontsByFile.get(file) ??
-    (openSync(require.resolve(`@expo-google-fonts/${file}`)) as Font);
-  fontsByFile.set(file, font);
+function getFont(family: string, weight: FontWeight): Font {
+  const name = `${family} ${weight}`;
+  const font = fontsByName.get(name) ?? openFont(family, weight);
+  fontsByName.set(name, font);
   return font;
 }
 
+function hasGlyph(font: Font, character: string): boolean {
+  return font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
+}
+
 function createCharacterRun(character: string, weight: FontWeight): FontRun {
-  const codePoint = character.codePointAt(0) ?? 0;
-  const primaryFile = PRIMARY_FONT_FILES[weight];
-  const file = [primaryFile, ...FALLBACK_FONT_FILES[weight]].find((candidate) =>
-    getFont(candidate).hasGlyphForCodePoint(codePoint),
+  const scriptFamilies = SCRIPT_FAMILIES.filter(({ pattern }) =>
+    pattern.test(character),
+  ).map(({ family }) => family);
+  const family = [...scriptFamilies, PRIMARY_FAMILY, ...FALLBACK_FAMILIES].find(
+    (candidate) => hasGlyph(getFont(candidate, weight), character),
   );
-  if (file) return { font: getFont(file), text: character };
+  if (family) return { font: getFont(family, weight), text: character };
   // An emoji is decoration, but a missing letter must be visible to the reader.
   const text = /\p{Emoji}/u.test(character) ? "" : REPLACEMENT_CHARACTER;
-  return { font: getFont(primaryFile), text };
+  return { font: getFont(PRIMARY_FAMILY, weight), text };
 }
 
 /** Splits `text` wherever the font changes, because pdfkit has no font fallback. */
 export function splitFontRuns(text: string, weight: FontWeight): FontRun[] {
-  if (PRINTABLE_ASCII_PATTERN.test(text)) {
-    return [{ font: getFont(PRIMARY_FONT_FILES[weight]), text }];
-  }
+  const primaryFont = getFont(PRIMARY_FAMILY, weight);
+  if (LATIN_PATTERN.test(text)) return [{ font: primaryFont, text }];
   const runs: FontRun[] = [];
   for (const character of text) {
-    const run = createCharacterRun(character, weight);
     const previousRun = runs.at(-1);
+    const isAttached =
+      previousRun &&
+      ATTACHED_PATTERN.test(character) &&
+      hasGlyph(previousRun.font, character);
+    if (isAttached) {
+      previousRun.text += character;
+      continue;
+    }
+    const run = LATIN_PATTERN.test(character)
+      ? { font: primaryFont, text: character }
+      : createCharacterRun(character, weight);
     if (previousRun?.font === run.font) previousRun.text += run.text;
     else runs.push(run);
   }

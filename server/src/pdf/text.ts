@@ -1,4 +1,5 @@
-import { selectFont, splitFontRuns, type FontRun } from "./fonts.ts";
+import { RIGHT_TO_LEFT_PATTERN, splitVisualRuns } from "./direction.ts";
+import { selectFont, type FontRun } from "./fonts.ts";
 import type { TextStyle } from "./theme.ts";
 
 export interface TextLine {
@@ -9,14 +10,23 @@ export interface TextLine {
 
 /** Half the height of a capital letter, as a fraction of the font size. */
 const HALF_CAP_HEIGHT = 0.36;
-const UNPRINTABLE_PATTERN = /[\p{Cc}\p{Default_Ignorable_Code_Point}]/gu;
+const UNPRINTABLE_PATTERN =
+  /(?!\p{Join_Control})[\p{Cc}\p{Default_Ignorable_Code_Point}]/gu;
+/** A joiner selects a letter's form in Sinhala and Persian. Elsewhere it belongs to an emoji. */
+const EMOJI_JOINER_PATTERN = /(?<![\p{Letter}\p{Mark}])\p{Join_Control}/gu;
+
+const graphemeSegmenter = new Intl.Segmenter("en");
+
+function splitGraphemes(word: string): string[] {
+  return Array.from(graphemeSegmenter.segment(word), ({ segment }) => segment);
+}
 
 export function measureLine(
   document: PDFKit.PDFDocument,
   text: string,
   style: TextStyle,
 ): TextLine {
-  const runs = splitFontRuns(text, style.weight).map((run) => ({
+  const runs = splitVisualRuns(text, style.weight).map((run) => ({
     ...run,
     width: selectFont(document, run.font, style.size).widthOfString(run.text),
   }));
@@ -24,7 +34,7 @@ export function measureLine(
   return { runs, width, style };
 }
 
-/** Breaks at spaces, and between characters in a word that is wider than `maxWidth`. */
+/** Breaks at spaces, and between graphemes in a word that is wider than `maxWidth`. */
 function wrapParagraph(
   document: PDFKit.PDFDocument,
   paragraph: string,
@@ -38,7 +48,9 @@ function wrapParagraph(
     measureLine(document, text, style).width;
   const tokens = paragraph
     .split(/(?<= )/)
-    .flatMap((word) => (measureWidth(word) > maxWidth ? [...word] : [word]));
+    .flatMap((word) =>
+      measureWidth(word) > maxWidth ? splitGraphemes(word) : [word],
+    );
   const lines: string[] = [];
   let line = "";
   let lineWidth = 0;
@@ -67,11 +79,19 @@ export function wrapText(
     .normalize()
     .split("\n")
     .map((paragraph) =>
-      paragraph.replaceAll("\t", " ").replace(UNPRINTABLE_PATTERN, ""),
+      paragraph
+        .replaceAll("\t", " ")
+        .replace(UNPRINTABLE_PATTERN, "")
+        .replace(EMOJI_JOINER_PATTERN, ""),
     )
     .flatMap((paragraph) =>
       wrapParagraph(document, paragraph, style, maxWidth),
     );
+}
+
+/** Shaping moves the marks of Indic scripts, so search and copy need the run's text in typed order. */
+function hasReorderedGlyphs({ text }: FontRun): boolean {
+  return /\p{Mark}/u.test(text) && !RIGHT_TO_LEFT_PATTERN.test(text);
 }
 
 /** `top` is the top of the line's box. Every font run shares one baseline. */
@@ -86,12 +106,15 @@ export function drawLine(
   let x = left;
   document.fillColor(color);
   for (const run of line.runs) {
+    const needsActualText = hasReorderedGlyphs(run);
+    if (needsActualText) document.markContent("Span", { actual: run.text });
     selectFont(document, run.font, size).text(
       run.text,
       x,
       middle + size * HALF_CAP_HEIGHT,
       { lineBreak: false, baseline: "alphabetic" },
     );
+    if (needsActualText) document.endMarkedContent();
     x += run.width;
   }
   if (isStruck) document.rect(left, middle, line.width, 0.6).fill(color);

@@ -203,4 +203,14 @@ describe("cleanup", () => {
 
     expect(listStoredContent(server)).toEqual([file.id]);
   });
+
+  test("deletes a replaced file 30 days after its replacement", async () => {
+    const { server, user, entry } = await arrangeEntryWithMusic();
+    const replacement = await createMusicFile(user.client);
+    await patchEntry({ user, entry }, { musicFileId: replacement.id });
+
+    await server.advanceClock(30 * DAY_MINUTES);
+
+    expect(listStoredContent(server)).toEqual([replacement.id]);
+  });
 });

@@ -1,16 +1,12 @@
 import type { Database } from "../database/database.ts";
 import type { Row } from "../database/row.ts";
+import { selectProfileList } from "../profiles/list-query.ts";
 import type { EntryResult, Placing, ResultSummary } from "./schemas.ts";
 
 export interface Performance extends Omit<EntryResult, "result"> {
   userId: string;
   sectionNumber: string | null;
   competitorNumber: string | null;
-}
-
-function selectProfileNames(column: "name" | "publicName"): string {
-  return `(SELECT json_group_array(profiles.${column} ORDER BY chosen.key)
-    FROM json_each(entries.profileIds) AS chosen JOIN profiles ON profiles.id = chosen.value)`;
 }
 
 /** Numbers belong to the schedule, so they stay hidden until it is published. */
@@ -22,7 +18,7 @@ const COMPETITOR_NUMBER = `
 const PERFORMANCE_COLUMNS = `
   entries.id AS entryId, entries.competitionId, competitions.name AS competitionName,
   entries.sectionId, sections.name AS sectionName, entries.title,
-  ${selectProfileNames("name")} AS profileNames`;
+  ${selectProfileList("entries.profileIds", "profiles.name")} AS profileNames`;
 
 const FROM_ENTRIES = `
   FROM entries
@@ -97,7 +93,7 @@ export function listReleasedPlacings(
   return database
     .all<Row<Placing & { sectionId: string }>>(
       `SELECT entries.id AS entryId, entries.sectionId, entries.title, placing, placingLabel,
-         awards, ${selectProfileNames("publicName")} AS publicNames,
+         awards, ${selectProfileList("entries.profileIds", "profiles.publicName")} AS publicNames,
          ${COMPETITOR_NUMBER} AS competitorNumber
        ${FROM_RELEASED_RESULTS}
        WHERE entries.competitionId = :competitionId

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
+import type { JudgedEntry } from "./repository.ts";
 import type {
   ResultDifference,
   ResultItemInput,
@@ -58,7 +59,7 @@ function isBlank(record: ResultRecord): boolean {
 export function calculateDifference(
   storedRecords: ResultRecord[],
   inputs: ResultItemInput[],
-  isReleased: (entryId: string) => boolean,
+  entriesById: Map<string, JudgedEntry>,
 ): ResultDifference {
   const unmatchedRecords = new Map(
     storedRecords.map((record) => [record.entryId, record]),
@@ -71,12 +72,14 @@ export function calculateDifference(
     const after = buildRecord(input, before);
     if (isBlank(after)) continue;
     unmatchedRecords.delete(input.entryId);
+    const entry = entriesById.get(input.entryId);
     if (!before) {
+      after.reportVersion += entry?.removedReportVersion ?? 0;
       added.push(after);
     } else if (isDeepStrictEqual(before, after)) {
       unchangedCount += 1;
     } else {
-      if (isReleased(input.entryId)) after.reportVersion += 1;
+      if (entry?.releasedAt) after.reportVersion += 1;
       changed.push({ before, after });
     }
   }

@@ -193,3 +193,29 @@ test("deleting a result removes it from the public placings", async () => {
 
   expect(await judging.readPlacings()).toEqual([]);
 });
+
+describe("a result that is removed and added again", () => {
+  test("after release continues from its last reportVersion", async () => {
+    const judging = await arrangeJudging();
+    await judging.writeResult();
+    await judging.releaseSection();
+    await judging.writeResult({ placing: 2 });
+    await judging.writeResult({});
+
+    await judging.writeResult({ placing: 3 });
+
+    expect((await judging.readOwnResult()).result.reportVersion).toBe(3);
+  });
+
+  test("before release keeps reportVersion 1", async () => {
+    const judging = await arrangeJudging();
+    await judging.writeResult();
+    await judging.writeResult({});
+
+    await judging.writeResult({ placing: 3 });
+
+    expect(await judging.readHostResults()).toMatchObject([
+      { reportVersion: 1 },
+    ]);
+  });
+});

@@ -10,6 +10,7 @@ import {
   listCompetitionEntries,
   listRecords,
   saveRecord,
+  saveRemovedVersion,
   type JudgedEntry,
 } from "./repository.ts";
 import {
@@ -71,7 +72,7 @@ export function replaceResults(
         sectionIds.has(entriesById.get(entryId)?.sectionId),
       ),
       items,
-      (entryId) => Boolean(entriesById.get(entryId)?.releasedAt),
+      entriesById,
     );
     if (!dryRun)
       applyDifference(context, competitionId, difference, entriesById);
@@ -90,12 +91,12 @@ export function replaceEntryResult(
     const entry = getJudgedEntry(context, hostId, entryId);
     if (input) assertValidResult(context, hostId, input, entry);
     const stored = findRecord(context.database, entryId);
+    const entriesById = new Map([[entryId, entry]]);
     const difference = calculateDifference(
       stored ? [stored] : [],
       input ? [{ ...input, entryId }] : [],
-      () => entry.releasedAt !== null,
+      entriesById,
     );
-    const entriesById = new Map([[entryId, entry]]);
     applyDifference(context, entry.competitionId, difference, entriesById);
     return difference;
   });
@@ -124,7 +125,11 @@ function applyDifference(
 ): void {
   const saved = [...added, ...changed.map(({ after }) => after)];
   for (const record of saved) saveRecord(context.database, record);
-  for (const { entryId } of removed) deleteRecord(context.database, entryId);
+  for (const record of removed) {
+    deleteRecord(context.database, record.entryId);
+    if (entriesById.get(record.entryId)?.releasedAt)
+      saveRemovedVersion(context.database, record);
+  }
 
   // A write before release must leave no trace that anyone but the host can observe.
   const entries = [...saved, ...removed]

@@ -20,12 +20,16 @@ export interface JudgedEntry {
   status: string;
   hasResult: 0 | 1;
   releasedAt: string | null;
+  /** The `reportVersion` of a result that was removed after release, or 0. */
+  removedReportVersion: number;
 }
 
 const SELECT_JUDGED_ENTRIES = `
   SELECT id AS entryId, competitionId, sectionId, userId, status,
     EXISTS (SELECT 1 FROM results WHERE entryId = entries.id) AS hasResult,
-    (SELECT releasedAt FROM released_sections WHERE sectionId = entries.sectionId) AS releasedAt
+    (SELECT releasedAt FROM released_sections WHERE sectionId = entries.sectionId) AS releasedAt,
+    coalesce((SELECT reportVersion FROM removed_results WHERE entryId = entries.id), 0)
+      AS removedReportVersion
   FROM entries`;
 
 function toRecord(row: Row<ResultRecord>): ResultRecord {
@@ -72,6 +76,16 @@ export function listUserRecords(
 
 export function deleteRecord(database: Database, entryId: string): void {
   database.run("DELETE FROM results WHERE entryId = :entryId", { entryId });
+}
+
+export function saveRemovedVersion(
+  database: Database,
+  { entryId, reportVersion }: ResultRecord,
+): void {
+  database.run(
+    "INSERT OR REPLACE INTO removed_results (entryId, reportVersion) VALUES (:entryId, :reportVersion)",
+    { entryId, reportVersion },
+  );
 }
 
 export function saveRecord(database: Database, record: ResultRecord): void {

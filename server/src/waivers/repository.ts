@@ -1,4 +1,5 @@
 import type { Database } from "../database/database.ts";
+import { selectProfileList } from "../profiles/list-query.ts";
 import type { SignedWaiver } from "./schemas.ts";
 
 /** Entries with an equal key share one waiver. */
@@ -78,8 +79,7 @@ export function findWaiverLink(
   >(
     `SELECT userId, competitionId, performerIds, state, signerEmail, timeZone,
        coalesce(text, waiverText) AS text, competitions.name AS competitionName,
-       (SELECT json_group_array(profiles.name) FROM json_each(performerIds) AS roster
-        CROSS JOIN profiles ON profiles.id = roster.value) AS performerNames
+       ${selectProfileList("performerIds", "profiles.name")} AS performerNames
      FROM waivers JOIN competitions ON competitions.id = competitionId
      WHERE tokenHash = :tokenHash AND endsAt > :now AND coalesce(text, waiverText) <> ''`,
     { tokenHash, now },
