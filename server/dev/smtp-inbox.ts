@@ -29,6 +29,7 @@ export async function startSmtpInbox(): Promise<SmtpInbox> {
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 1,
+    greetingDelay: 0,
     onRcptTo(_address, _session, callback) {
       if (refusalCode === null) return callback();
       callback(

@@ -1,29 +1,12 @@
-.summary {
-  gap: 0;
-  padding: 0;
-  overflow: hidden;
-}
-.summary > .stack {
-  padding: 20px;
+.poster {
+  margin: calc(-1 * var(--card-padding));
+  margin-bottom: 0;
 }
 .poster img {
   display: block;
   width: 100%;
   aspect-ratio: 16 / 9;
   object-fit: cover;
-}
-.summary dl > div {
-  display: grid;
-  grid-template-columns: 5em 1fr;
-  gap: 12px;
-  padding: 10px 0;
-  border-top: 1px solid var(--divider);
-}
-.summary dt {
-  color: var(--muted);
-}
-.summary dd {
-  font-weight: 600;
 }
 .description {
   white-space: pre-line;
@@ -38,37 +21,40 @@
 }
 .days {
   display: flex;
-  gap: 8px;
+  padding: 3px;
   overflow-x: auto;
+  background: var(--divider);
+  border: 1px solid var(--border);
+  border-radius: 12px;
 }
 .days a {
   display: grid;
-  flex: none;
+  flex: 1 0 auto;
   place-items: center;
   min-height: 44px;
-  padding: 0 16px;
-  background: var(--surface);
-  border: 1px solid var(--border);
-  border-radius: 22px;
-  color: var(--text);
+  padding: 0 12px;
+  border-radius: 9px;
+  color: var(--muted);
   font-size: 15px;
   text-decoration: none;
+  outline-offset: -3px;
 }
 .days a[aria-current="true"] {
-  background: var(--accent);
-  border-color: var(--accent);
-  color: var(--on-accent);
+  background: var(--surface);
+  box-shadow: 0 1px 3px #0d131d26;
+  color: var(--accent);
+  font-weight: 700;
 }
 
 .running-order {
   gap: 0;
   padding: 0;
-  overflow: hidden;
   list-style: none;
   font-size: 15px;
   line-height: 1.35;
 }
 .running-order li {
+  position: relative;
   display: flex;
   align-items: center;
   gap: 12px;
@@ -109,11 +95,18 @@
 }
 .badge {
   flex: none;
-  font-size: 13px;
+  padding: 3px 10px;
+  background: var(--divider);
+  border-radius: 12px;
+  font-size: 12px;
   font-weight: 700;
 }
 .on_stage .badge {
-  color: var(--success);
+  background: var(--success);
+  color: var(--on-accent);
+}
+.cancelled .subject b {
+  text-decoration: line-through;
 }
 .assistive {
   position: absolute;

@@ -1,12 +1,4 @@
-const MESSAGE_BY_ERROR_CODE = {
-  email_code_incorrect:
-    "That code isn’t right. Check the latest email from us.",
-  email_code_expired: "That code has expired. Send a new one.",
-  not_found: "There’s no Sidestage account for this email address.",
-  rate_limited: "Too many tries. Wait a while, then try again.",
-};
-const DEFAULT_MESSAGE =
-  "We couldn’t reach Sidestage. Check your connection and try again.";
+import { getErrorMessage } from "./error-messages.js";
 
 const emailForm = document.querySelector("#email-form");
 const codeForm = document.querySelector("#code-form");
@@ -30,7 +22,7 @@ function handleSubmit(form, { path, validationMessage, onSuccess }) {
   const alert = form.querySelector("[role=alert]");
   const button = form.querySelector("button");
   const messages = {
-    ...MESSAGE_BY_ERROR_CODE,
+    not_found: "There’s no Sidestage account for this email address.",
     validation_failed: validationMessage,
   };
   form.addEventListener("submit", async (event) => {
@@ -43,7 +35,8 @@ function handleSubmit(form, { path, validationMessage, onSuccess }) {
     });
     button.disabled = false;
     if (errorCode === null) return onSuccess();
-    alert.textContent = messages[errorCode] ?? DEFAULT_MESSAGE;
+    alert.textContent =
+      messages[errorCode] ?? getErrorMessage({ code: errorCode });
     alert.hidden = false;
   });
 }

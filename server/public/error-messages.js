@@ -1,7 +1,10 @@
 const MESSAGE_BY_CODE = {
   network_failed:
     "We couldn’t reach Sidestage. Check your connection and try again.",
-  rate_limited: "Too many tries. Wait ten minutes, then try again.",
+  rate_limited: "Too many tries. Wait a while, then try again.",
+  email_code_incorrect:
+    "That code isn’t right. Check the latest email from us.",
+  email_code_expired: "That code has expired. Send a new one.",
   pairing_code_invalid:
     "That code isn’t right, or it has expired. Check your phone for the current one.",
   file_empty: "That file is empty. Choose another.",

@@ -1,58 +1,3 @@
-@font-face {
-  font-family: Inter;
-  font-weight: 100 900;
-  font-display: swap;
-  src: url("inter-latin.woff2") format("woff2");
-}
-@font-face {
-  font-family: Inter;
-  font-weight: 100 900;
-  font-display: swap;
-  src: url("inter-latin-ext.woff2") format("woff2");
-  unicode-range: U+0100-02BA, U+1E00-1EFF;
-}
-
-:root {
-  --background: #f4f6f8;
-  --header: #f4f7fb;
-  --surface: #ffffff;
-  --border: #dde4ed;
-  --divider: #edf1f6;
-  --input-border: #7f8795;
-  --text: #182334;
-  --muted: #59667a;
-  --accent: #2457b3;
-  --on-accent: #ffffff;
-  --accent-tint: #e8effb;
-  --success: #17703f;
-  --success-tint: #e4f5ea;
-  --warning: #8a4b00;
-  --warning-tint: #fff1dc;
-  --danger: #c22636;
-  --danger-tint: #fdebed;
-}
-
-@media (prefers-color-scheme: dark) {
-  :root {
-    --background: #0d131d;
-    --header: #111926;
-    --surface: #172131;
-    --border: #283548;
-    --divider: #212d3f;
-    --text: #eef2f8;
-    --muted: #9fadc2;
-    --accent: #8db4ff;
-    --on-accent: #0d131d;
-    --accent-tint: #1d2f4f;
-    --success: #74d69c;
-    --success-tint: #143323;
-    --warning: #ffc46b;
-    --warning-tint: #3a2a0e;
-    --danger: #ff8f9a;
-    --danger-tint: #401a20;
-  }
-}
-
 * {
   box-sizing: border-box;
   margin: 0;
@@ -64,6 +9,10 @@
   outline: 3px solid var(--accent);
   outline-offset: 2px;
 }
+/* A script focuses these for screen readers; they are not controls. */
+[tabindex="-1"]:focus-visible {
+  outline: none;
+}
 body {
   background: var(--background);
   color: var(--text);
@@ -74,12 +23,13 @@ body {
   overflow-wrap: anywhere;
 }
 h1 {
-  font-size: 26px;
+  font-size: clamp(21px, 6.5vw, 26px);
   font-weight: 800;
   line-height: 1.2;
   letter-spacing: -0.4px;
 }
-h2 {
+h2,
+.outcome h3 {
   font-size: 18px;
   font-weight: 700;
 }
@@ -113,7 +63,8 @@ main,
   font-weight: 800;
 }
 .card {
-  padding: 24px;
+  padding: var(--card-padding);
+  overflow: hidden;
   background: var(--surface);
   border: 1px solid var(--border);
   border-radius: 16px;
@@ -127,6 +78,80 @@ main,
 }
 .muted {
   color: var(--muted);
+}
+.footnote {
+  padding: 0 16px;
+  color: var(--muted);
+  font-size: 13px;
+  text-align: center;
+}
+.card > header {
+  display: grid;
+  gap: 4px;
+}
+.spotlight {
+  --accent: #cfdefb;
+  --muted: #dfe9fc;
+  margin: calc(-1 * var(--card-padding));
+  margin-bottom: 0;
+  padding: 24px var(--card-padding);
+  background:
+    conic-gradient(
+      from 165deg at 92% -30px,
+      #ffffff24,
+      #ffffff08 62deg,
+      #0000 0
+    ),
+    linear-gradient(135deg, #12264d, #2457b3);
+  color: #ffffff;
+}
+
+.icon {
+  width: 40px;
+  padding: 10px;
+  background: var(--accent-tint);
+  border-radius: 12px;
+  color: var(--accent);
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+.details {
+  display: grid;
+  gap: 16px;
+  font-size: 15px;
+  line-height: 1.4;
+}
+.details > div {
+  position: relative;
+  padding-left: 52px;
+}
+.details .icon {
+  position: absolute;
+  left: 0;
+}
+.details dt {
+  font-weight: 700;
+}
+.details dd {
+  color: var(--muted);
+}
+.outcome {
+  justify-items: center;
+  gap: 8px;
+  padding-block: 32px;
+  text-align: center;
+}
+.outcome .icon {
+  width: 64px;
+  margin-bottom: 8px;
+  padding: 16px;
+  border-radius: 20px;
+}
+.outcome .button {
+  margin-top: 12px;
 }
 
 .field {
@@ -149,6 +174,16 @@ main,
     sans-serif;
 }
 
+.field .code-input {
+  min-height: 72px;
+  color: var(--accent);
+  font-size: 32px;
+  font-weight: 800;
+  letter-spacing: 0.25em;
+  text-align: center;
+  text-transform: uppercase;
+}
+
 .button {
   display: grid;
   place-items: center;
@@ -160,8 +195,15 @@ main,
   color: var(--on-accent);
   font: inherit;
   font-weight: 700;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
+}
+.button:hover {
+  filter: brightness(0.94);
+}
+.button:active {
+  filter: brightness(0.86);
 }
 .button.secondary {
   background: var(--surface);
@@ -183,11 +225,11 @@ main,
   color: var(--accent);
   font-weight: 600;
 }
-.notice.success {
+:is(.notice, .icon).success {
   background: var(--success-tint);
   color: var(--success);
 }
-.notice.warning {
+:is(.notice, .icon).warning {
   background: var(--warning-tint);
   color: var(--warning);
 }

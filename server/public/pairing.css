@@ -1,16 +1,3 @@
-h1:focus-visible {
-  outline: none;
-}
-.field .code-input {
-  min-height: 72px;
-  color: var(--accent);
-  font-size: 32px;
-  font-weight: 800;
-  letter-spacing: 0.25em;
-  text-align: center;
-  text-transform: uppercase;
-}
-
 .upload {
   display: grid;
   gap: 12px;
@@ -43,17 +30,8 @@ h1:focus-visible {
   opacity: 0;
   cursor: pointer;
 }
-.drop-zone svg {
-  width: 48px;
+.drop-zone .icon {
   margin-bottom: 8px;
-  padding: 12px;
-  background: var(--accent-tint);
-  border-radius: 12px;
-  fill: none;
-  stroke: var(--accent);
-  stroke-width: 2;
-  stroke-linecap: round;
-  stroke-linejoin: round;
 }
 .drop-zone .link {
   color: var(--accent);

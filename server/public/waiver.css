@@ -1,6 +1,3 @@
-h2:focus-visible {
-  outline: none;
-}
 .waiver-text {
   white-space: pre-wrap;
 }
@@ -28,29 +25,4 @@ canvas {
   color: var(--accent);
   font: inherit;
   cursor: pointer;
-}
-
-.outcome {
-  justify-items: center;
-  gap: 8px;
-  padding-block: 32px;
-  text-align: center;
-}
-.outcome svg {
-  width: 64px;
-  margin-bottom: 8px;
-  padding: 14px;
-  border-radius: 20px;
-  fill: none;
-  stroke-width: 2.5;
-  stroke-linecap: round;
-  stroke-linejoin: round;
-}
-.outcome .success {
-  background: var(--success-tint);
-  stroke: var(--success);
-}
-.outcome .warning {
-  background: var(--warning-tint);
-  stroke: var(--warning);
 }

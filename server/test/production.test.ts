@@ -10,13 +10,13 @@ import { openDatabase } from "../src/database/database.ts";
 import { storeFile } from "../src/files/creation.ts";
 import { deleteFile, getUserFiles } from "../src/files/service.ts";
 import { getFilePath } from "../src/files/storage.ts";
+import { buildServer } from "./support/build.ts";
 import {
-  buildServer,
   createEnvironment,
   runScript,
   startBuiltServer,
 } from "./support/built-server.ts";
-import { createTestUser } from "./support/factories.ts";
+import { createTestHost, createTestUser } from "./support/factories.ts";
 import {
   createClient,
   createTemporaryDirectory,
@@ -29,7 +29,7 @@ const SCORE = readFileSync(
 );
 const buildDirectory = mkdtempSync(path.join(tmpdir(), "sidestage-build-"));
 
-beforeAll(() => buildServer(buildDirectory), 180_000);
+beforeAll(() => buildServer(buildDirectory, "production"));
 afterAll(() => rmSync(buildDirectory, { recursive: true }));
 
 function runBuiltScript(name: string, args: string[], env: NodeJS.ProcessEnv) {
@@ -127,6 +127,24 @@ describe("the built server", () => {
 
     expect(response.status).toBe(200);
   });
+});
+
+test("replace-host-key ends a host's key on a running server, and prints a new one", async () => {
+  const environment = await createEnvironment();
+  const server = await startTestServer({
+    dataDirectory: environment.DATA_DIRECTORY,
+  });
+  const host = createTestHost(server);
+
+  const { stdout } = await runBuiltScript(
+    "commands/replace-host-key.js",
+    ["--id", host.id],
+    environment,
+  );
+
+  const key = stdout.trim().split("\n").at(-1);
+  await createClient(server.url, key).get("/host").expect(200);
+  await host.client.get("/host").expect(401);
 });
 
 describe("backup", () => {

@@ -1,6 +1,7 @@
-import { fromZonedTime } from "date-fns-tz";
+import { fromZonedTime } from "date-fns-tz/fromZonedTime";
 import type { z } from "zod";
 import { getInstant } from "../../src/clock.ts";
+import { MINUTES_PER_DAY } from "../../src/common/time.ts";
 import { formatDateRange } from "../../src/competitions/date-range.ts";
 import { createExtra } from "../../src/competitions/extra-service.ts";
 import {
@@ -29,8 +30,6 @@ import { renderPoster } from "./posters/render.ts";
 import type { PosterDesign } from "./posters/svg.ts";
 import type { SectionDefinition } from "./syllabuses.ts";
 import type { Venue } from "./venues.ts";
-
-const DAY_MINUTES = 24 * 60;
 
 /** Day offsets count from today at the venue, and may be negative. */
 export interface CompetitionDefinition {
@@ -100,7 +99,7 @@ function createCompetitionInput(
 
   function getDate(offsetDays: number): string {
     const today = getVenueDate(getInstant(context.clock), timeZone);
-    const offsetMilliseconds = offsetDays * DAY_MINUTES * 60_000;
+    const offsetMilliseconds = offsetDays * MINUTES_PER_DAY * 60_000;
     return new Date(Date.parse(today) + offsetMilliseconds)
       .toISOString()
       .slice(0, 10);

@@ -1,4 +1,5 @@
 import { announceCompetition, setAlertArea } from "../../src/alerts/service.ts";
+import { MINUTES_PER_DAY } from "../../src/common/time.ts";
 import type { Competition } from "../../src/competitions/schemas.ts";
 import type { Context } from "../../src/context.ts";
 import { addFavourite } from "../../src/favourites/service.ts";
@@ -17,7 +18,7 @@ import {
   prepareRunningFestival,
   startRunningFestival,
 } from "./demo/running-festival.ts";
-import { DAY_MINUTES, runInPast } from "./demo/timeline.ts";
+import { runInPast } from "./demo/timeline.ts";
 import {
   enterDanceFestival,
   enterSpeechCompetition,
@@ -72,26 +73,30 @@ export async function seedDemoData(server: DevServer): Promise<void> {
       seedDemoFamily(context),
       seedEmptyAccount(context),
     ]);
-  const cast = { family, otherFamilies: seedOtherFamilies(context) };
+  const accounts = { family, otherFamilies: seedOtherFamilies(context) };
   const { userId } = family;
   const { hostId } = harbour.competition;
 
-  await seedFinishedFestival(server, hostId, cast);
-  const festival = await prepareRunningFestival(server, hostId, cast);
+  await seedFinishedFestival(server, hostId, accounts);
+  const festival = await prepareRunningFestival(server, hostId, accounts);
 
-  const rivalEntries = await runInPast(server, 8 * DAY_MINUTES, async () => {
-    await enterDanceFestival(context, harbour, family);
-    followAuckland(context, userId);
-    announceCompetition(context, hibiscus.competition.id);
-    const competitionId = riverCity.competition.id;
-    addFavourite(context, userId, {
-      competitionId,
-      targetType: "competition",
-      targetId: competitionId,
-    });
-    return joinWaitlists(context, harbour, cast);
-  });
-  await runInPast(server, 3 * DAY_MINUTES + 200, async () => {
+  const rivalEntries = await runInPast(
+    server,
+    8 * MINUTES_PER_DAY,
+    async () => {
+      await enterDanceFestival(context, harbour, family);
+      followAuckland(context, userId);
+      announceCompetition(context, hibiscus.competition.id);
+      const competitionId = riverCity.competition.id;
+      addFavourite(context, userId, {
+        competitionId,
+        targetType: "competition",
+        targetId: competitionId,
+      });
+      return joinWaitlists(context, harbour, accounts);
+    },
+  );
+  await runInPast(server, 3 * MINUTES_PER_DAY + 200, async () => {
     await enterSpeechCompetition(context, wellingtonSpeech, family);
     messageEntrants(context, festival.competition, PARKING_MESSAGE);
   });

@@ -1,4 +1,4 @@
-import { fromZonedTime } from "date-fns-tz";
+import { fromZonedTime } from "date-fns-tz/fromZonedTime";
 import { getInstant } from "../clock.ts";
 import type { Context } from "../context.ts";
 import type { CompetitionReference, Entry } from "../entries/schemas.ts";

@@ -1,4 +1,3 @@
-import sharp from "sharp";
 import type { Context } from "../context.ts";
 import { storeFile } from "../files/creation.ts";
 import type { StoredFile } from "../files/schemas.ts";
@@ -44,6 +43,8 @@ export function getPosterFile(context: Context, fileId: string): StoredFile {
 
 /** Outputs JPEG, which every link preview shows, without metadata such as a photograph's location. */
 async function resizePoster(image: string | Buffer): Promise<Buffer> {
+  // Few processes resize a poster, and loading sharp would slow every start.
+  const { default: sharp } = await import("sharp");
   try {
     return await sharp(image, { limitInputPixels: MAX_INPUT_PIXELS })
       .autoOrient()

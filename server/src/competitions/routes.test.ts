@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { MINUTES_PER_DAY } from "../common/time.ts";
 import { invoiceOnlyGateway } from "../payments/invoice-only-gateway.ts";
 import {
   COMPETITION_INPUT,
@@ -11,8 +12,6 @@ import {
   postJson,
 } from "../../test/support/factories.ts";
 import { startTestServer } from "../../test/support/server.ts";
-
-const DAY_MINUTES = 24 * 60;
 
 async function arrangeHost(options = {}) {
   const server = await startTestServer(options);
@@ -91,7 +90,7 @@ describe("GET /competitions", () => {
       startDate: "2027-05-10",
       endDate: "2027-05-10",
     });
-    server.clock.advance(DAY_MINUTES / 2 - 1);
+    server.clock.advance(MINUTES_PER_DAY / 2 - 1);
     expect((await listCompetitions()).items).toHaveLength(1);
 
     server.clock.advance(1);

@@ -2,8 +2,8 @@ import { isDeepStrictEqual } from "node:util";
 import type { Difference } from "../common/replacement.ts";
 import type { Context } from "../context.ts";
 import {
-  assertWithinLimit,
   assertNoIssues,
+  assertWithinLimit,
   type FieldIssue,
 } from "../http/errors.ts";
 import { invalidateEntrants } from "./host-service.ts";

@@ -3,9 +3,9 @@ import type { Context } from "../context.ts";
 import { createId } from "../database/id.ts";
 import {
   ApiError,
+  assertNoIssues,
   assertWithinLimit,
   requireFound,
-  assertNoIssues,
   type FieldIssue,
 } from "../http/errors.ts";
 import { invalidateEntrants } from "./host-service.ts";

@@ -1,4 +1,4 @@
-import { fromZonedTime } from "date-fns-tz";
+import { fromZonedTime } from "date-fns-tz/fromZonedTime";
 import { getEndOfDay, getStartOfDay } from "../common/time.ts";
 import type { Country } from "../http/fields.ts";
 

@@ -22,11 +22,11 @@ const COMPETITION_START = "2027-07-08T12:00:00.000Z";
 
 describe("joining", () => {
   test("three waiting show as a count, and the next to join is fourth", async () => {
-    const { server, section, addWaiter } = await arrangeQueue();
-    await addWaiter();
+    const { server, section, addWaitlistedUser } = await arrangeQueue();
+    await addWaitlistedUser();
     const publicSection = await readSection(server, section);
 
-    const { entry } = await addWaiter();
+    const { entry } = await addWaitlistedUser();
 
     expect(publicSection.waitlistCount).toBe(3);
     expect(entry).toMatchObject({
@@ -53,10 +53,10 @@ describe("joining", () => {
   });
 
   test("is refused after entries close", async () => {
-    const { server, competition, addWaiter } = await arrangeQueue();
+    const { server, competition, addWaitlistedUser } = await arrangeQueue();
     server.clock.setTime(competition.entriesCloseAt);
 
-    await expect(addWaiter()).rejects.toThrow("entries_closed");
+    await expect(addWaitlistedUser()).rejects.toThrow("entries_closed");
   });
 
   test("of 17 entries with 2 in full sections, 15 are charged and 2 wait free", async () => {

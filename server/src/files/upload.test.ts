@@ -1,6 +1,6 @@
+import fs from "node:fs";
 import { request as createRequest } from "node:http";
 import { Writable } from "node:stream";
-import fs from "node:fs";
 import { describe, expect, onTestFinished, test, vi } from "vitest";
 import {
   createTestHost,
@@ -154,6 +154,8 @@ describe("limits", () => {
     ["music", 50 * MEGABYTE + 1, 413, "audio/pcm.wav"],
     ["sheet_music", 20 * MEGABYTE, 201, "documents/score.pdf"],
     ["sheet_music", 20 * MEGABYTE + 1, 413, "documents/score.pdf"],
+    ["signature", 2 * MEGABYTE, 201, "documents/signature.png"],
+    ["signature", 2 * MEGABYTE + 1, 413, "documents/signature.png"],
   ])(
     "answers %s of %i bytes with %i",
     async (purpose, byteCount, expectedStatus, fixture) => {

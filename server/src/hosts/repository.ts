@@ -24,6 +24,19 @@ export function updateHost(database: Database, host: Host): void {
   );
 }
 
+/** Returns false when no host has the id. */
+export function updateKeyHash(
+  database: Database,
+  id: string,
+  keyHash: string,
+): boolean {
+  const changedRowCount = database.run(
+    "UPDATE hosts SET keyHash = :keyHash WHERE id = :id",
+    { id, keyHash },
+  );
+  return changedRowCount > 0;
+}
+
 export function findHost(database: Database, id: string): Host | undefined {
   const row = database.get<Row<Host>>(
     `SELECT id, name, email, address, country, bankAccount, taxNumber, taxRatePercent

@@ -8,6 +8,7 @@ import {
   findHostIdByKeyHash,
   insertHost,
   updateHost,
+  updateKeyHash,
 } from "./repository.ts";
 import type { Host, HostInput } from "./schemas.ts";
 
@@ -23,6 +24,15 @@ export function createHost(
     createdAt: getInstant(context.clock),
   });
   return host;
+}
+
+/** The earlier key stops working at once. Returns false when no host has `hostId`. */
+export function replaceHostKey(
+  context: Pick<Context, "database">,
+  hostId: string,
+  key: string,
+): boolean {
+  return updateKeyHash(context.database, hostId, hashToken(key));
 }
 
 export function getHost(context: Context, hostId: string): Host {

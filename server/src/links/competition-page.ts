@@ -56,16 +56,28 @@ export function renderCompetitionPage(
   });
 }
 
-function describeEntryWindow(competition: Competition, now: string): string {
+function describeEntryWindow(
+  competition: Competition,
+  now: string,
+): { term: string; description: string } {
   const { entriesOpenAt, entriesCloseAt, lateCloseAt, timeZone } = competition;
+  const opening = formatVenueDateTime(entriesOpenAt, timeZone);
+  const closing = formatVenueDateTime(entriesCloseAt, timeZone);
+  const lateClosing = formatVenueDateTime(
+    lateCloseAt ?? entriesCloseAt,
+    timeZone,
+  );
   switch (getEntryWindowState(competition, now)) {
     case "not_open":
-      return `Open on ${formatVenueDateTime(entriesOpenAt, timeZone)}`;
+      return {
+        term: "Entries not open yet",
+        description: `Open on ${opening}`,
+      };
     case "open":
-      return `Open until ${formatVenueDateTime(entriesCloseAt, timeZone)}`;
+      return { term: "Entries open", description: `Until ${closing}` };
     case "late":
-      return `Late entries until ${formatVenueDateTime(lateCloseAt ?? entriesCloseAt, timeZone)}`;
+      return { term: "Late entries only", description: `Until ${lateClosing}` };
     case "closed":
-      return "Closed";
+      return { term: "Entries closed", description: `Since ${lateClosing}` };
   }
 }

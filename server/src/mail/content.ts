@@ -1,8 +1,17 @@
+import { joinParts } from "../common/text.ts";
 import { renderTemplate } from "../http/templates.ts";
 
 interface MailLink {
   label: string;
   url: string;
+}
+
+interface MailFact {
+  label: string;
+  /** A smaller, muted line under `label`. */
+  detail?: string | null;
+  value: string;
+  isStrong?: boolean;
 }
 
 /** Every field is plain text; the template escapes it. */
@@ -13,7 +22,7 @@ export interface MailContent {
   paragraphs: string[];
   /** Shown large, for a code that the reader types. */
   code?: string;
-  facts?: { label: string; value: string }[];
+  facts?: MailFact[];
   action?: MailLink;
   /** Turns this kind of mail off. It must accept a POST, as mail clients send for List-Unsubscribe. */
   footerLink?: MailLink;
@@ -26,13 +35,17 @@ export function renderMailHtml(
   return renderTemplate("mail/message", { ...content, publicUrl });
 }
 
+function formatFact({ label, detail, value }: MailFact): string {
+  return `${joinParts([label, detail])}: ${value}`;
+}
+
 export function renderMailText(content: MailContent): string {
   const blocks = [
     content.overline,
     content.heading,
     content.code,
     ...content.paragraphs,
-    content.facts?.map(({ label, value }) => `${label}: ${value}`).join("\n"),
+    content.facts?.map(formatFact).join("\n"),
     content.action && `${content.action.label}: ${content.action.url}`,
     content.footerLink &&
       `${content.footerLink.label}: ${content.footerLink.url}`,

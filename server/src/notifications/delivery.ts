@@ -87,6 +87,16 @@ export function deliverNotification(
   context.realtime.invalidateUser(userId, ["messages", "notifications"]);
 }
 
+export function createOpenAppLink(
+  context: Context,
+  competitionId: string,
+): MailContent["action"] {
+  return {
+    label: "Open in Sidestage",
+    url: getShareUrl(context, competitionId),
+  };
+}
+
 function buildMail(
   context: Context,
   { competitionId, title, body, mail = {} }: Notification,
@@ -102,10 +112,7 @@ function buildMail(
       heading: title,
       paragraphs: body.split(/\n\s*\n/),
       action: competitionId
-        ? {
-            label: "Open in Sidestage",
-            url: getShareUrl(context, competitionId),
-          }
+        ? createOpenAppLink(context, competitionId)
         : undefined,
       ...content,
     },

@@ -1,15 +1,15 @@
-import { joinParts } from "../common/text.ts";
 import { getPublishedCompetition } from "../competitions/service.ts";
 import type { Context } from "../context.ts";
 import { createId } from "../database/id.ts";
 import { formatMoney } from "../http/format.ts";
 import { enqueueMail } from "../mail/outbox.ts";
+import { createOpenAppLink } from "../notifications/delivery.ts";
 import { notifyUser } from "../notifications/service.ts";
 import { findBuyer, type OrderRecord } from "./repository.ts";
 
 const CONFIRMATION_TEXTS = {
   entries: {
-    heading: "You're entered",
+    heading: "You’re entered",
     nextStep: "Open My Comps in the app to see what is left to prepare.",
   },
   extras: {
@@ -18,7 +18,7 @@ const CONFIRMATION_TEXTS = {
   },
   tickets: {
     heading: "Your tickets are ready",
-    nextStep: "Open Tickets in the app's Account tab to show them at the door.",
+    nextStep: "Open Tickets in the app’s Account tab to show them at the door.",
   },
 };
 
@@ -37,17 +37,17 @@ export function mailConfirmation(context: Context, order: OrderRecord): void {
       paragraphs: [`${nextStep} Your receipt is under Payments.`],
       facts: [
         ...order.lines.map(({ description, detail, qty, amountMinor }) => ({
-          label: joinParts([
-            qty > 1 ? `${description} × ${qty}` : description,
-            detail,
-          ]),
+          label: qty > 1 ? `${description} × ${qty}` : description,
+          detail,
           value: formatMoney(amountMinor, order.currency),
         })),
         {
           label: `Total (${order.currency})`,
           value: formatMoney(order.totalMinor, order.currency),
+          isStrong: true,
         },
       ],
+      action: createOpenAppLink(context, competition.id),
     },
   });
 }

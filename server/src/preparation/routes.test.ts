@@ -15,12 +15,12 @@ import {
   listStoredContent,
   uploadFixture,
 } from "../../test/support/uploads.ts";
+import { MINUTES_PER_DAY } from "../common/time.ts";
 
 const QUESTIONS = [
   { id: "props", text: "Any props?", required: true },
   { id: "start", text: "Start on or off stage?", required: true },
 ];
-const DAY_MINUTES = 24 * 60;
 
 function patchEntry({ user, entry }, changes) {
   return user.client.patch(`/entries/${entry.id}`).send(changes);
@@ -189,17 +189,17 @@ describe("cleanup", () => {
     const { server, user, file } = await arrangeEntryWithMusic();
     await createMusicFile(user.client);
 
-    await server.advanceClock(30 * DAY_MINUTES);
+    await server.advanceClock(30 * MINUTES_PER_DAY);
 
     expect(listStoredContent(server)).toEqual([file.id]);
   });
 
   test("keeps a removed file for 30 days from its removal", async () => {
     const { server, user, entry, file } = await arrangeEntryWithMusic();
-    await server.advanceClock(29 * DAY_MINUTES);
+    await server.advanceClock(29 * MINUTES_PER_DAY);
     await patchEntry({ user, entry }, { musicFileId: null });
 
-    await server.advanceClock(29 * DAY_MINUTES);
+    await server.advanceClock(29 * MINUTES_PER_DAY);
 
     expect(listStoredContent(server)).toEqual([file.id]);
   });
@@ -209,7 +209,7 @@ describe("cleanup", () => {
     const replacement = await createMusicFile(user.client);
     await patchEntry({ user, entry }, { musicFileId: replacement.id });
 
-    await server.advanceClock(30 * DAY_MINUTES);
+    await server.advanceClock(30 * MINUTES_PER_DAY);
 
     expect(listStoredContent(server)).toEqual([replacement.id]);
   });

@@ -85,7 +85,7 @@ describe("buying", () => {
     ]);
   });
 
-  test("20 concurrent orders of 2 for 11 seats give 5 holds", async () => {
+  test("20 concurrent orders of 2 against a capacity of 11 give 5 holds", async () => {
     const { server, requestTickets, readOffer } = await arrangeTickets({
       ticketType: { capacity: 11 },
     });
@@ -102,7 +102,7 @@ describe("buying", () => {
     expect((await readOffer()).items[0].remainingCapacity).toBe(1);
   });
 
-  test("an expired hold returns its seats", async () => {
+  test("an expired hold returns its capacity", async () => {
     const { server, requestTickets, readOffer } = await arrangeTickets();
     await requestTickets(5);
 
@@ -111,7 +111,7 @@ describe("buying", () => {
     expect((await readOffer()).items[0].remainingCapacity).toBe(100);
   });
 
-  test("a replacement can take the seats that its order holds", async () => {
+  test("a replacement can take the capacity that its order holds", async () => {
     const { entrant, requestTickets } = await arrangeTickets({
       ticketType: { capacity: 3 },
     });
@@ -124,7 +124,7 @@ describe("buying", () => {
     [0, { state: "paid", refundDueMinor: 0 }],
     [1, { state: "failed", refundDueMinor: 3000 }],
   ])(
-    "a late payment for 2 of 2 seats, after %i was taken, gives %o",
+    "a late payment for 2 of 2 tickets, after %i was taken, gives %o",
     async (takenCount, expectedOrder) => {
       const { server, entrant, requestTickets } = await arrangeTickets({
         ticketType: { capacity: 2 },

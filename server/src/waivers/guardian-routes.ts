@@ -7,6 +7,7 @@ import { receiveUpload } from "../files/upload.ts";
 import { parseInput } from "../http/errors.ts";
 import { defineRoute, type Route } from "../http/route.ts";
 import { HTML_CONTENT, renderTemplate } from "../http/templates.ts";
+import { summariseNames } from "./mail.ts";
 import { guardianFieldsSchema, waiverLinkParamsSchema } from "./schemas.ts";
 import {
   getSignableLink,
@@ -37,6 +38,7 @@ export const guardianRoutes: Route[] = [
       response.send(
         renderTemplate("pages/waiver", {
           competitionName: link.competitionName,
+          nameSummary: summariseNames(link.performerNames),
           performerNames: formatNames(link.performerNames),
           text: link.text,
           textHash: hashToken(link.text),

@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { createServer, type AddressInfo } from "node:net";
+import { createServer, type AddressInfo, type Socket } from "node:net";
 import { describe, expect, onTestFinished, test } from "vitest";
 import { createSmtpMailer } from "../../src/mail/mailer.ts";
 import { createTestUser } from "../support/factories.ts";
@@ -13,22 +13,29 @@ describe("with an SMTP server that accepts connections and never answers", () =>
     dataDirectory: string,
     timeoutMs: number,
   ) {
-    const smtpServer = createServer().listen(0, "127.0.0.1");
+    const sockets: Socket[] = [];
+    const smtpServer = createServer((socket) => sockets.push(socket));
+    smtpServer.listen(0, "127.0.0.1");
     await once(smtpServer, "listening");
-    onTestFinished(() => void smtpServer.close());
     const smtpUrl = `smtp://127.0.0.1:${(smtpServer.address() as AddressInfo).port}`;
-    return startTestServer({
+    const server = await startTestServer({
       dataDirectory,
       overrides: {
         mailer: createSmtpMailer(smtpUrl, "hello@sidestage.example", timeoutMs),
       },
     });
+    // This runs before the app stops, which would wait for the attempt in progress.
+    onTestFinished(() => {
+      smtpServer.close();
+      for (const socket of sockets) socket.destroy();
+    });
+    return server;
   }
 
   test("a request that sends mail is answered before the attempt ends", async () => {
     const server = await startServerWithHungSmtp(
       createTemporaryDirectory(),
-      2000,
+      600_000,
     );
 
     await server.guest

@@ -1,8 +1,8 @@
+import { io } from "socket.io-client";
 import { expect, test } from "vitest";
 import { createCaller } from "../../bench/workload/api.ts";
 import { createScenario } from "../../bench/workload/scenario.ts";
 import { systemClock } from "../../src/clock.ts";
-import { io } from "socket.io-client";
 import { createTestHost } from "../support/factories.ts";
 import { startTestServer } from "../support/server.ts";
 

@@ -1,15 +1,11 @@
 import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
-import { cpSync, symlinkSync } from "node:fs";
 import path from "node:path";
 import { createInterface } from "node:readline";
 import { promisify } from "node:util";
 import { onTestFinished } from "vitest";
 import { startSmtpInbox } from "../../dev/smtp-inbox.ts";
 import { createClient, createTemporaryDirectory } from "./server.ts";
-
-const SERVER_DIRECTORY = path.join(import.meta.dirname, "../..");
-const DEPLOYED_PATHS = ["package.json", "migrations", "public", "templates"];
 
 /** Resolves with the output, or rejects with the exit `code` and `stderr`. */
 export function runScript(
@@ -18,26 +14,6 @@ export function runScript(
   env: NodeJS.ProcessEnv,
 ) {
   return promisify(execFile)(process.execPath, [scriptPath, ...args], { env });
-}
-
-/** Fills `buildDirectory` with what a deployment holds, which excludes `dev/`. */
-export async function buildServer(buildDirectory: string) {
-  const modulesDirectory = path.join(SERVER_DIRECTORY, "node_modules");
-  await runScript(
-    path.join(modulesDirectory, "typescript/bin/tsc"),
-    [
-      ...["--project", path.join(SERVER_DIRECTORY, "tsconfig.build.json")],
-      ...["--outDir", path.join(buildDirectory, "dist")],
-      "--noCheck",
-    ],
-    {},
-  );
-  for (const name of DEPLOYED_PATHS) {
-    cpSync(path.join(SERVER_DIRECTORY, name), path.join(buildDirectory, name), {
-      recursive: true,
-    });
-  }
-  symlinkSync(modulesDirectory, path.join(buildDirectory, "node_modules"));
 }
 
 /** The required variables, with an empty data directory and a loopback SMTP inbox. */

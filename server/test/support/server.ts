@@ -1,9 +1,12 @@
-import { mkdtempSync, rmSync } from "node:fs";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import Sqlite from "better-sqlite3";
 import supertest from "supertest";
 import { onTestFinished } from "vitest";
 import { startDevServer, type DevServerOptions } from "../../dev/dev-server.ts";
+import { DATABASE_FILE_NAME } from "../../src/database/database.ts";
+import { applyMigrations } from "../../src/database/migrate.ts";
 
 /** The test clock stands still at this instant until a test moves it. */
 export const TEST_NOW = "2027-05-10T00:00:00.000Z";
@@ -14,6 +17,21 @@ export type Client = ReturnType<typeof createClient>;
 export function createTemporaryDirectory() {
   const directory = mkdtempSync(path.join(tmpdir(), "sidestage-"));
   onTestFinished(() => rmSync(directory, { recursive: true, force: true }));
+  return directory;
+}
+
+function buildEmptyDatabase() {
+  const connection = new Sqlite(":memory:");
+  applyMigrations(connection);
+  return connection.serialize();
+}
+
+/** Copying this is several times cheaper than applying the migrations for each test. */
+const EMPTY_DATABASE = buildEmptyDatabase();
+
+function createDataDirectory() {
+  const directory = createTemporaryDirectory();
+  writeFileSync(path.join(directory, DATABASE_FILE_NAME), EMPTY_DATABASE);
   return directory;
 }
 
@@ -29,8 +47,10 @@ export async function startTestServer(options: Partial<DevServerOptions> = {}) {
     hostname: "127.0.0.1",
     baseClock: { now: () => new Date(TEST_NOW) },
     ...options,
-    dataDirectory: options.dataDirectory ?? createTemporaryDirectory(),
+    dataDirectory: options.dataDirectory ?? createDataDirectory(),
   });
+  // Flushing guards against power loss, which no test can cause.
+  server.context.database.connection.pragma("synchronous = OFF");
   let stopping: Promise<void> | undefined;
   const stop = () => (stopping ??= server.stop());
   onTestFinished(stop);

@@ -13,7 +13,7 @@ export async function arrangeQueue() {
   const { server, entrant, section } = arranged;
   const [paidEntry] = (await createPaidOrder(entrant, [section])).entries;
 
-  async function addWaiter() {
+  async function addWaitlistedUser() {
     const user = await createEntrant(server);
     const entry = await joinWaitlist(user, section);
     return {
@@ -27,9 +27,9 @@ export async function arrangeQueue() {
   return {
     ...arranged,
     paidEntry,
-    addWaiter,
-    first: await addWaiter(),
-    second: await addWaiter(),
+    addWaitlistedUser,
+    first: await addWaitlistedUser(),
+    second: await addWaitlistedUser(),
     freeCapacity: () => withdrawEntry(entrant, paidEntry),
   };
 }

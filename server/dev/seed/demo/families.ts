@@ -1,6 +1,7 @@
 import { setPassword } from "../../../src/auth/passwords.ts";
 import { editUser, getOrCreateUser } from "../../../src/auth/service.ts";
 import { getInstant } from "../../../src/clock.ts";
+import { MINUTES_PER_DAY } from "../../../src/common/time.ts";
 import type { Context } from "../../../src/context.ts";
 import { editPreference } from "../../../src/notifications/preferences.ts";
 import { notificationTypeSchema } from "../../../src/notifications/schemas.ts";
@@ -14,7 +15,6 @@ import {
   DEMO_PASSWORD,
   EMPTY_ACCOUNT_EMAIL,
 } from "../../logins.ts";
-import { DAY_MINUTES } from "./timeline.ts";
 
 export interface DemoFamily {
   userId: string;
@@ -31,7 +31,7 @@ export interface Performer {
 
 export type Siblings = [younger: Performer, older: Performer];
 
-export interface Cast {
+export interface DemoAccounts {
   family: DemoFamily;
   otherFamilies: Siblings[];
 }
@@ -65,7 +65,7 @@ function createPerformer(
   userId: string,
   { name, age, school }: { name: string; age: number; school?: string },
 ): Profile {
-  const dateOfBirth = getInstant(context.clock, -age * 365 * DAY_MINUTES);
+  const dateOfBirth = getInstant(context.clock, -age * 365 * MINUTES_PER_DAY);
   return createProfile(
     context,
     userId,

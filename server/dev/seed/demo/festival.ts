@@ -1,4 +1,4 @@
-import { fromZonedTime } from "date-fns-tz";
+import { fromZonedTime } from "date-fns-tz/fromZonedTime";
 import { getInstant } from "../../../src/clock.ts";
 import type { Competition } from "../../../src/competitions/schemas.ts";
 import type { Context } from "../../../src/context.ts";

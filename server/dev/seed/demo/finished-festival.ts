@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from "../../../src/common/time.ts";
 import { releaseCompetition } from "../../../src/results/release.ts";
 import { publishSchedule } from "../../../src/schedule/service.ts";
 import type { DevServer } from "../../dev-server.ts";
@@ -7,7 +8,7 @@ import {
 } from "../create-competition.ts";
 import { LAUREL_POSTER } from "../posters/celebration.ts";
 import { VENUES } from "../venues.ts";
-import type { Cast } from "./families.ts";
+import type { DemoAccounts } from "./families.ts";
 import {
   getVenueTime,
   updateStatuses,
@@ -18,7 +19,7 @@ import { createFestivalSyllabus, enterOtherFamilies } from "./line-up.ts";
 import { storeJudgeAudio } from "./media.ts";
 import { orderEntries } from "./orders.ts";
 import { buildProgramme, MAIN_STAGE, STUDIO } from "./programme.ts";
-import { DAY_MINUTES, runInPast } from "./timeline.ts";
+import { runInPast } from "./timeline.ts";
 
 const DEFINITION: CompetitionDefinition = {
   name: "Bay of Plenty Dance Awards",
@@ -38,14 +39,14 @@ const DEFINITION: CompetitionDefinition = {
 export async function seedFinishedFestival(
   server: DevServer,
   hostId: string,
-  { family, otherFamilies }: Cast,
+  { family, otherFamilies }: DemoAccounts,
 ): Promise<void> {
   const { context } = server;
   const { userId, mia, ana, sisters } = family;
   const festival = await seedCompetition(server, hostId, DEFINITION);
   const { competition } = festival;
 
-  const entries = await runInPast(server, 70 * DAY_MINUTES, async () => ({
+  const entries = await runInPast(server, 70 * MINUTES_PER_DAY, async () => ({
     otherEntries: await enterOtherFamilies(context, festival, otherFamilies),
     ownEntries: await orderEntries(context, festival, userId, {
       requests: [
@@ -83,12 +84,12 @@ export async function seedFinishedFestival(
     ],
     entries,
   );
-  await runInPast(server, 52 * DAY_MINUTES, () => {
+  await runInPast(server, 52 * MINUTES_PER_DAY, () => {
     writeSchedule(context, competition, items);
     publishSchedule(context, hostId, competition.id);
   });
 
-  await runInPast(server, 44 * DAY_MINUTES, async () => {
+  await runInPast(server, 44 * MINUTES_PER_DAY, async () => {
     updateStatuses(context, competition);
     writeResults(context, competition, runningOrders, {
       "River Song": {

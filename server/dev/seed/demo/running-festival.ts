@@ -1,4 +1,5 @@
 import { getInstant } from "../../../src/clock.ts";
+import { MINUTES_PER_DAY } from "../../../src/common/time.ts";
 import type { Competition } from "../../../src/competitions/schemas.ts";
 import type { Context } from "../../../src/context.ts";
 import type { Entry } from "../../../src/entries/schemas.ts";
@@ -18,7 +19,7 @@ import {
 } from "../create-competition.ts";
 import { SPOTLIGHT_POSTER } from "../posters/celebration.ts";
 import { VENUES } from "../venues.ts";
-import type { Cast, DemoFamily } from "./families.ts";
+import type { DemoAccounts, DemoFamily } from "./families.ts";
 import {
   getVenueTime,
   updateStatuses,
@@ -36,7 +37,7 @@ import {
   type Programme,
   type StageSession,
 } from "./programme.ts";
-import { DAY_MINUTES, runInPast } from "./timeline.ts";
+import { runInPast } from "./timeline.ts";
 
 interface RunningFestival {
   competition: Competition;
@@ -209,7 +210,7 @@ function startLiveDay(
 export async function prepareRunningFestival(
   server: DevServer,
   hostId: string,
-  { family, otherFamilies }: Cast,
+  { family, otherFamilies }: DemoAccounts,
 ): Promise<RunningFestival> {
   const { context } = server;
   const festival = await seedCompetition(server, hostId, DEFINITION);
@@ -217,13 +218,13 @@ export async function prepareRunningFestival(
   const today = getVenueDate(getInstant(context.clock), competition.timeZone);
   const sessions = planSessions(context, competition, today);
 
-  const entries = await runInPast(server, 35 * DAY_MINUTES, async () => ({
+  const entries = await runInPast(server, 35 * MINUTES_PER_DAY, async () => ({
     otherEntries: await enterOtherFamilies(context, festival, otherFamilies),
     ownEntries: await enterDemoFamily(context, festival, family),
   }));
   const { items, runningOrders } = buildProgramme(festival, sessions, entries);
 
-  await runInPast(server, 10 * DAY_MINUTES, async () => {
+  await runInPast(server, 10 * MINUTES_PER_DAY, async () => {
     writeSchedule(context, competition, [
       ...items,
       ...planRehearsals(sessions, today),

@@ -1,7 +1,5 @@
 import type { DevServer } from "../../dev-server.ts";
 
-export const DAY_MINUTES = 24 * 60;
-
 /** Runs `work` and the jobs that it triggers on an earlier clock, so that its records are dated then. */
 export async function runInPast<Result>(
   server: DevServer,

@@ -3,7 +3,7 @@ import type { Context } from "../../../src/context.ts";
 import type { Entry } from "../../../src/entries/schemas.ts";
 import { signWaiver } from "../../../src/waivers/service.ts";
 import type { SeededCompetition } from "../create-competition.ts";
-import type { Cast, DemoFamily } from "./families.ts";
+import type { DemoAccounts, DemoFamily } from "./families.ts";
 import { attachMusic, storeSignature } from "./media.ts";
 import { getSectionByName, orderEntries, waitlistEntry } from "./orders.ts";
 
@@ -15,7 +15,7 @@ const FULL_SECTION_CAPACITY = 2;
 async function fillSection(
   context: Context,
   harbour: SeededCompetition,
-  { otherFamilies }: Cast,
+  { otherFamilies }: DemoAccounts,
   { sectionName, age }: { sectionName: string; age: number },
 ): Promise<Entry[]> {
   const { id } = getSectionByName(harbour, sectionName);
@@ -71,10 +71,10 @@ export async function enterDanceFestival(
 export async function joinWaitlists(
   context: Context,
   harbour: SeededCompetition,
-  cast: Cast,
+  accounts: DemoAccounts,
 ): Promise<Entry[]> {
-  const { userId, mia, ana } = cast.family;
-  await fillSection(context, harbour, cast, {
+  const { userId, mia, ana } = accounts.family;
+  await fillSection(context, harbour, accounts, {
     sectionName: WAITLIST_SECTION_NAME,
     age: 11,
   });
@@ -83,7 +83,7 @@ export async function joinWaitlists(
     profiles: [mia],
     title: "Bounce",
   });
-  const entries = await fillSection(context, harbour, cast, {
+  const entries = await fillSection(context, harbour, accounts, {
     sectionName: INVITE_SECTION_NAME,
     age: 13,
   });

@@ -15,7 +15,7 @@ import {
 import { restoreExpiredOrder } from "./late-payment.ts";
 import { upsertPayment, type PaymentRecord } from "./repository.ts";
 
-function describeReceipt(order: OrderRecord, payment: PaymentRecord): string {
+function describeArrival(order: OrderRecord, payment: PaymentRecord): string {
   return `Your payment of ${formatMoney(payment.amountMinor, order.currency)} arrived`;
 }
 
@@ -24,12 +24,12 @@ function applyToPendingOrder(
   order: OrderRecord,
   payment: PaymentRecord,
 ): void {
-  const receipt = describeReceipt(order, payment);
+  const arrival = describeArrival(order, payment);
   const outstandingMinor = getOutstandingMinor(order);
   if (outstandingMinor > 0) {
     saveOrder(context, order);
     notifyOrderChange(context, order, "Part payment received", [
-      `${receipt}.`,
+      `${arrival}.`,
       `${formatMoney(outstandingMinor, order.currency)} is still to pay, with the reference ${order.bankReference}.`,
     ]);
     return;
@@ -40,7 +40,7 @@ function applyToPendingOrder(
     return;
   }
   notifyOrderChange(context, paidOrder, "Payment received", [
-    `${receipt}, and your order is paid in full.`,
+    `${arrival}, and your order is paid in full.`,
   ]);
 }
 
@@ -63,7 +63,7 @@ function applyToExpiredOrder(
       detail ? `${description} (${detail})` : description,
     );
   notifyOrderChange(context, paidOrder, "Your payment arrived late", [
-    `${describeReceipt(order, payment)} after the hold had ended.`,
+    `${describeArrival(order, payment)} after the hold had ended.`,
     lostItems.length === 0
       ? "There was still room, so your order is confirmed."
       : `No longer available: ${lostItems.join("; ")}. The rest of your order is confirmed.`,
@@ -95,8 +95,8 @@ export function applyPayment(context: Context, payment: PaymentRecord): void {
   });
   notifyOrderChange(context, overpaidOrder, "A refund is due to you", [
     order.state === "paid"
-      ? `${describeReceipt(order, payment)} for an order that was already paid.`
-      : `${describeReceipt(order, payment)} after its order had ended, and the order could not be confirmed.`,
+      ? `${describeArrival(order, payment)} for an order that was already paid.`
+      : `${describeArrival(order, payment)} after its order had ended, and the order could not be confirmed.`,
   ]);
 }
 
