@@ -79,6 +79,33 @@ describe("the shared page", () => {
     );
   });
 
+  test.each([
+    [
+      "2027-04-30T00:00:00Z",
+      /Entries not open yet.*Open on Saturday 1 May 2027, 19:00/s,
+    ],
+    ["2027-05-10T00:00:00Z", /Entries open.*Until Friday 4 June 2027, 17:00/s],
+    [
+      "2027-06-05T00:00:00Z",
+      /Late entries only.*Until Friday 11 June 2027, 17:00/s,
+    ],
+    [
+      "2027-06-12T00:00:00Z",
+      /Entries closed.*Since Friday 11 June 2027, 17:00/s,
+    ],
+  ])(
+    "at %s gives the entry window in venue time",
+    async (instant, expectedPattern) => {
+      const { server, getPage } = await arrangePage({
+        lateCloseAt: "2027-06-11T05:00:00Z",
+      });
+
+      server.clock.setTime(instant);
+
+      expect(await getPage()).toMatch(expectedPattern);
+    },
+  );
+
   test("shows a host's markup as text", async () => {
     const { getPage } = await arrangePage({
       name: '"><script>alert(1)</script>',
