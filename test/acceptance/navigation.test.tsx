@@ -56,7 +56,9 @@ test("a second tap on a tab returns to its first screen", async () => {
 
   await openTab("Browse");
 
-  await waitFor(() => expect(screen.queryByText("About")).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText("About")).not.toBeOnTheScreen(),
+  );
 });
 
 test("with a warm cache, each tab shows its content while every request hangs", async () => {

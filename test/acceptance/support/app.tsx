@@ -3,7 +3,6 @@ import {
   fireEvent,
   render,
   screen,
-  waitFor,
 } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
@@ -94,10 +93,7 @@ export function restartApp(
 
 /** Waits until the control is on screen and enabled, then presses it. */
 export async function pressControl(name: string | RegExp, role = "button") {
-  const control = await waitFor(() =>
-    screen.getByRole(role, { name, disabled: false }),
-  );
-  fireEvent.press(control);
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 export function openTab(label: string) {

@@ -1,3 +1,11 @@
+import { Platform } from "react-native";
+
+// Babel inlines this variable, but not in the packages that jest.config.js leaves untransformed.
+Object.assign(process.env, { EXPO_OS: Platform.OS });
+
+jest.mock("react-native-reanimated", () =>
+  jest.requireActual("react-native-reanimated/mock"),
+);
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/src/mock"),
 );
