@@ -64,6 +64,15 @@ module.exports = defineConfig([
           ],
         },
       ],
+      "no-restricted-imports": [
+        "error",
+        {
+          name: "react",
+          importNames: ["startTransition", "useDeferredValue", "useTransition"],
+          message:
+            "FlashList throws if a render that shortens its data is interrupted.",
+        },
+      ],
       "no-restricted-properties": [
         "error",
         ...MISSING_IN_HERMES.map((property) => ({

@@ -14,9 +14,12 @@ export function usePullToRefresh(
 
   async function runRefresh(): Promise<void> {
     setRefreshing(true);
-    // An offline refetch stays paused, and would keep the spinner until the network returns.
-    await (onlineManager.isOnline() ? refresh?.() : undefined);
-    setRefreshing(false);
+    try {
+      // An offline refetch stays paused, and would keep the spinner until the network returns.
+      await (onlineManager.isOnline() ? refresh?.() : undefined);
+    } finally {
+      setRefreshing(false);
+    }
   }
 
   return { refreshing, onRefresh: () => void runRefresh() };

@@ -1,6 +1,7 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { ScrollView } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
 import Button from "@/components/ui/Button";
 import EmptyState from "@/components/ui/EmptyState";
 import { useRuntime } from "@/lib/runtime";
@@ -19,29 +20,27 @@ export default function ErrorScreen({
   }
 
   return (
-    <View style={styles.page}>
-      <EmptyState
-        icon="error"
-        tone="danger"
-        title="Something went wrong"
-        message="Your entries and drafts are safe. If trying again doesn’t help, reload everything while you’re online."
-      >
-        <Button label="Try again" onPress={retry} />
-        <Button
-          label="Reload everything"
-          variant="secondary"
-          onPress={reloadData}
-        />
-      </EmptyState>
-    </View>
+    <SafeAreaView style={styles.page}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState
+          icon="error"
+          tone="danger"
+          title="Something went wrong"
+          message="Your entries and drafts are safe. If trying again doesn’t help, reload everything while you’re online."
+        >
+          <Button label="Try again" onPress={retry} />
+          <Button
+            label="Reload everything"
+            variant="secondary"
+            onPress={reloadData}
+          />
+        </EmptyState>
+      </ScrollView>
+    </SafeAreaView>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  page: {
-    flex: 1,
-    justifyContent: "center",
-    padding: spacing.lg,
-    backgroundColor: colors.background,
-  },
+  page: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1, justifyContent: "center", padding: spacing.lg },
 }));

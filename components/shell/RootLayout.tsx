@@ -60,8 +60,13 @@ export default function RootLayout(): ReactElement | null {
 
 function RootStack(): ReactElement {
   const styles = useStyles();
+  // Without `collapsable`, each change of `aria-hidden` would detach and reattach the native screens.
   return (
-    <View aria-hidden={useIsSheetOpen()} style={styles.page}>
+    <View
+      collapsable={false}
+      aria-hidden={useIsSheetOpen()}
+      style={styles.page}
+    >
       <Stack screenOptions={{ headerShown: false, contentStyle: styles.page }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import Icon, { type IconName } from "@/components/ui/Icon";
 import Text from "@/components/ui/Text";
 import Touchable from "@/components/ui/Touchable";
@@ -9,6 +9,8 @@ import { useUnreadCount } from "@/lib/inbox/queries";
 import { createThemedStyles, radii, spacing } from "@/lib/theme";
 
 const MAX_BADGE_COUNT = 99;
+/** iOS has no trait for `tablist`, and Android no role named `tabbar`. */
+const BAR_ROLE = Platform.OS === "ios" ? "tabbar" : "tablist";
 
 export const TABS: { routeName: string; label: string; icon: IconName }[] = [
   { routeName: "(browse)", label: "Browse", icon: "search" },
@@ -37,7 +39,10 @@ export default function TabBar({
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      accessibilityRole={BAR_ROLE}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {TABS.map(({ routeName, label, icon }) => {
         const isSelected = state.routes[state.index]?.name === routeName;
         const color = isSelected ? "accent" : "muted";
@@ -48,6 +53,9 @@ export default function TabBar({
             role="tab"
             aria-selected={isSelected}
             aria-label={count > 0 ? `${label}, ${count} ${description}` : label}
+            // The labels keep their size, so iOS enlarges one on a long press.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             onPress={() => selectTab(routeName, isSelected)}
             style={styles.tab}
           >

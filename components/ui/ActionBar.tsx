@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
+import { useRegisterActionBar } from "@/lib/action-bars";
 import { createThemedStyles, spacing } from "@/lib/theme";
 
 /** The main action, fixed under the scrolling content of a screen or a sheet. */
@@ -9,7 +10,16 @@ export default function ActionBar({
   children: ReactNode;
 }): ReactElement {
   const styles = useStyles();
-  return <View style={styles.bar}>{children}</View>;
+  const [height, setHeight] = useState(0);
+  useRegisterActionBar(height);
+  return (
+    <View
+      style={styles.bar}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
+      {children}
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -66,6 +66,7 @@ export default function Button({
         disabled={Boolean(isDisabled || disabledReason || isLoading)}
         aria-label={accessibilityLabel ?? label}
         aria-busy={isLoading}
+        accessibilityHint={disabledReason ?? undefined}
         style={[
           styles.button,
           isCompact && styles.compact,

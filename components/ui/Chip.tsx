@@ -58,15 +58,18 @@ export default function Chip({
 const useStyles = createThemedStyles((colors) => ({
   touchArea: {
     minHeight: MIN_TOUCH_SIZE,
-    maxWidth: 240,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: 280,
     justifyContent: "center",
   },
   chip: {
     minHeight: 36,
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "center",
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,

@@ -35,6 +35,7 @@ export default function IconButton({
   return (
     <Touchable
       aria-label={label}
+      aria-busy={isLoading}
       onPress={() => onPress()}
       disabled={isDisabled || isLoading}
       style={[styles.button, !isPlain && styles.outlined]}

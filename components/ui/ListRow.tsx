@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type PressableProps } from "react-native";
+import { useIsLargeText } from "@/lib/accessibility";
 import { spacing, type ColorName } from "@/lib/theme";
 import Icon from "./Icon";
 import Text from "./Text";
@@ -7,7 +8,7 @@ import Touchable from "./Touchable";
 
 export interface ListRowProps extends Pick<
   PressableProps,
-  "role" | "aria-checked" | "aria-label"
+  "role" | "aria-checked" | "aria-label" | "accessibilityHint"
 > {
   title: string;
   subtitle?: string | null;
@@ -34,6 +35,7 @@ export default function ListRow({
   isDisabled,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const contentStyle = [
     styles.content,
     action ? styles.contentBeforeAction : null,
@@ -41,20 +43,22 @@ export default function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
-        <Text variant="bodyStrong" color={titleColor}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color={subtitleColor}>
-            {subtitle}
+      <View style={[styles.body, isLargeText && styles.wrappingBody]}>
+        <View style={[styles.text, isLargeText && styles.wideText]}>
+          <Text variant="bodyStrong" color={titleColor}>
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text variant="caption" color={subtitleColor}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing ??
+          (onPress && !action && (
+            <Icon name="chevronRight" color="muted" size={18} />
+          ))}
       </View>
-      {trailing ??
-        (onPress && !action && (
-          <Icon name="chevronRight" color="muted" size={18} />
-        ))}
     </>
   );
   return (
@@ -88,6 +92,15 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   contentBeforeAction: { paddingRight: spacing.xs },
-  text: { flex: 1, gap: 1 },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    columnGap: spacing.md,
+  },
+  text: { flexGrow: 1, flexBasis: 0, minWidth: 0, gap: 1 },
+  // An icon or a switch still fits beside the text, and a price or a badge moves below it.
+  wrappingBody: { flexWrap: "wrap", rowGap: spacing.xs },
+  wideText: { flexBasis: "66%" },
   action: { paddingRight: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useAnnouncement } from "@/lib/accessibility";
 import { radii, spacing, tones, useColors, type Tone } from "@/lib/theme";
 import Icon, { type IconName } from "./Icon";
 import Text from "./Text";
@@ -21,11 +22,12 @@ export default function Notice({
   const colors = useColors();
   const { color, tint } = tones[tone];
   const isError = tone === "danger";
+  useAnnouncement(isError ? message : null);
   return (
     <View
       accessible
       role={isError ? "alert" : undefined}
-      aria-live="polite"
+      aria-live={isError ? undefined : "polite"}
       style={[
         styles.notice,
         isBanner && styles.banner,

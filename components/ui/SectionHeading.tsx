@@ -23,10 +23,11 @@ export default function SectionHeading({
 const styles = StyleSheet.create({
   heading: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingTop: spacing.sm,
     paddingHorizontal: 2,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -72,12 +72,16 @@ function SheetPanel({
 
   function slideOut(): void {
     offset.set(
-      withTiming(windowHeight, SLIDE_TIMING, () => scheduleOnRN(finishClosing)),
+      withTiming(windowHeight, SLIDE_TIMING, (isFinished) => {
+        // A second tap cancels this animation, and must not close the sheet twice.
+        if (isFinished) scheduleOnRN(finishClosing);
+      }),
     );
   }
 
+  const goBack = headerProps.onBack ?? slideOut;
   const handleBackButton = useEffectEvent(() => {
-    (headerProps.onBack ?? slideOut)();
+    goBack();
     return true;
   });
 
@@ -118,6 +122,7 @@ function SheetPanel({
       <Animated.View
         role="dialog"
         aria-modal
+        onAccessibilityEscape={goBack}
         aria-label={headerProps.title}
         style={[styles.panel, isFullHeight && styles.fullHeight, panelStyle]}
       >

@@ -1,5 +1,12 @@
 import { useIsFocused } from "expo-router";
-import { createContext, use, type ReactElement, type ReactNode } from "react";
+import {
+  createContext,
+  use,
+  useEffect,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import { Keyboard } from "react-native";
 import { Portal } from "react-native-portalize";
 
 const IsInsidePortalContext = createContext(false);
@@ -25,6 +32,8 @@ function FocusedPortal({
 }: {
   children: ReactNode;
 }): ReactElement | null {
+  // The field that had the keyboard is now behind the sheet. This runs before the sheet's own fields mount.
+  useEffect(() => Keyboard.dismiss(), []);
   if (!useIsFocused()) return null;
   return (
     <Portal>

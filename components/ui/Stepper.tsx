@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import IconButton from "./IconButton";
 import Text from "./Text";
 
@@ -17,28 +17,27 @@ export default function Stepper({
   max,
   onChange,
 }: StepperProps): ReactElement {
+  function changeValue(nextValue: number): void {
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
+    onChange(nextValue);
+  }
+
   return (
     <View style={styles.stepper}>
       <IconButton
         icon="remove"
         label={`Remove one ${subject}`}
         isDisabled={value <= 0}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
-      <Text
-        variant="subheading"
-        isTabular
-        isCentered
-        aria-live="polite"
-        style={styles.value}
-      >
+      <Text variant="subheading" isTabular isCentered style={styles.value}>
         {value}
       </Text>
       <IconButton
         icon="add"
         label={`Add one ${subject}`}
         isDisabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

@@ -33,6 +33,7 @@ export default function SwitchRow({
   return (
     <ListRow
       aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle ?? undefined}
       {...rowProps}
       role="switch"
       aria-checked={value}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
+import { useAnnouncement } from "@/lib/accessibility";
 import {
   createThemedStyles,
   fonts,
@@ -35,6 +36,7 @@ export default function TextField({
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -52,6 +54,7 @@ export default function TextField({
         {leading ? <View style={styles.leading}>{leading}</View> : null}
         <TextInput
           aria-label={label}
+          accessibilityHint={error || hint}
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={2}
           {...inputProps}
@@ -106,6 +109,7 @@ const useStyles = createThemedStyles((colors) => ({
     minWidth: 0,
     minHeight: 46,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: 16,

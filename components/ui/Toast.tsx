@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useActionBarHeight } from "@/lib/action-bars";
 import { useIsSheetOpen } from "@/lib/open-sheets";
 import {
   createThemedStyles,
@@ -14,7 +15,9 @@ import { toastAtom } from "@/lib/toast";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
-const VISIBLE_DURATION_MS = 5000;
+const MESSAGE_DURATION_MS = 5000;
+/** Leaves time to reach the action with a screen reader or a switch. */
+const ACTION_DURATION_MS = 10_000;
 const TAB_BAR_CLEARANCE = 76;
 
 /** Shows the latest message passed to `useShowToast`. Mount it once, above the sheets. */
@@ -23,12 +26,16 @@ export default function Toast(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useAtom(toastAtom);
   const isSheetOpen = useIsSheetOpen();
+  const actionBarHeight = useActionBarHeight();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), VISIBLE_DURATION_MS);
+    const timer = setTimeout(
+      () => setToast(null),
+      toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast, setToast]);
 
@@ -38,7 +45,7 @@ export default function Toast(): ReactElement | null {
   const position =
     isSheetOpen || isKeyboardVisible
       ? { top: insets.top + spacing.sm }
-      : { bottom: insets.bottom + TAB_BAR_CLEARANCE };
+      : { bottom: insets.bottom + TAB_BAR_CLEARANCE + actionBarHeight };
 
   function runAction(): void {
     setToast(null);
@@ -46,7 +53,10 @@ export default function Toast(): ReactElement | null {
   }
 
   return (
-    <View style={[styles.toast, !toast.action && styles.passive, position]}>
+    <View
+      testID="toast"
+      style={[styles.toast, !toast.action && styles.passive, position]}
+    >
       <Text variant="label" color="background" style={styles.message}>
         {toast.message}
       </Text>

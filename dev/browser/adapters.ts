@@ -26,7 +26,9 @@ export function createBrowserAdapters(): Adapters {
       write: (token) => localStorage.setItem("session-token", token),
       clear: async () => localStorage.removeItem("session-token"),
     },
-    pushGateway: createFakePushGateway(),
+    pushGateway: Object.assign(createFakePushGateway(), {
+      isPermitted: localStorage.getItem("notification-permission") !== "denied",
+    }),
     fileTransfer: createBrowserFileTransfer(),
     brightness: createFakeBrightness(),
     location: createFakeLocation(),

@@ -24,6 +24,8 @@ async function saveScreenshot(page: Page, fileName: string) {
  * and checks both schemes with axe.
  */
 export async function captureState(page: Page, name: string) {
+  // React Native Web can miss a change of colour scheme that arrives during a render.
+  await page.waitForTimeout(RENDER_DELAY_MS);
   for (const { colorScheme, width, height } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });

@@ -1,5 +1,25 @@
 import type { Page } from "@playwright/test";
 
+/** Runs in the page. Sets the `fontScale` that each mounted `useWindowDimensions` returns. */
+function setFontScale(fontScale: number) {
+  function updateHooks(firstFiber) {
+    for (let fiber = firstFiber; fiber; fiber = fiber.sibling) {
+      for (let hook = fiber.memoizedState; hook; hook = hook.next) {
+        if (hook.memoizedState?.fontScale)
+          hook.queue?.dispatch((dimensions) => ({ ...dimensions, fontScale }));
+      }
+      updateHooks(fiber.child);
+    }
+  }
+
+  // The server's pages have no React root.
+  const container = Object.entries(document.getElementById("root") ?? {}).find(
+    ([key]) => key.startsWith("__reactContainer$"),
+  );
+  updateHooks(container?.[1].stateNode.current);
+  return new Promise((resolve) => setTimeout(resolve, 100));
+}
+
 /** Runs in the page. Returns one animation per text element; cancelling it restores the size. */
 function applyTextScale(systemScale: number): Animation[] {
   // React Native Web drops the scaling props, so they are read from the components above the element.
@@ -39,18 +59,17 @@ function applyTextScale(systemScale: number): Animation[] {
   );
 }
 
-/**
- * Emulates the system text size, which React Native Web ignores, while `action` runs.
- * `useWindowDimensions().fontScale` stays 1.
- */
+/** Emulates the system text size, which React Native Web ignores, while `action` runs. */
 export async function runWithTextScale(
   page: Page,
   scale: number,
   action: () => Promise<void>,
 ) {
+  await page.evaluate(setFontScale, scale);
   const animations = await page.evaluateHandle(applyTextScale, scale);
   await action();
   await animations.evaluate((list) => {
     for (const animation of list) animation.cancel();
   });
+  await page.evaluate(setFontScale, 1);
 }
