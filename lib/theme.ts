@@ -86,6 +86,8 @@ export const radii = {
   pill: 999,
 } as const;
 export const MIN_TOUCH_SIZE = 44;
+/** The `maxFontSizeMultiplier` of text that cannot wrap or scroll away, such as a header or a chip. */
+export const MAX_FIXED_TEXT_SCALE = 1.4;
 
 export const fonts = {
   regular: "Inter_400Regular",

@@ -1,6 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { radii, spacing, tones, useColors, type Tone } from "@/lib/theme";
+import {
+  MAX_FIXED_TEXT_SCALE,
+  radii,
+  spacing,
+  tones,
+  useColors,
+  type Tone,
+} from "@/lib/theme";
 import Icon, { type IconName } from "./Icon";
 import Text from "./Text";
 
@@ -23,7 +30,7 @@ export default function Badge({
       <Text
         variant="badge"
         color={color}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
         style={styles.label}
       >
         {label}

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import {
   createThemedStyles,
+  MAX_FIXED_TEXT_SCALE,
   MIN_TOUCH_SIZE,
   radii,
   spacing,
@@ -45,6 +46,7 @@ export default function Chip({
           variant="label"
           color={color}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
           style={styles.label}
         >
           {label}
@@ -59,7 +61,7 @@ const useStyles = createThemedStyles((colors) => ({
   touchArea: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: 280,
+    maxWidth: 240,
     justifyContent: "center",
   },
   chip: {

@@ -1,7 +1,14 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAnnouncement } from "@/lib/accessibility";
-import { radii, spacing, tones, useColors, type Tone } from "@/lib/theme";
+import {
+  MAX_FIXED_TEXT_SCALE,
+  radii,
+  spacing,
+  tones,
+  useColors,
+  type Tone,
+} from "@/lib/theme";
 import Icon, { type IconName } from "./Icon";
 import Text from "./Text";
 
@@ -39,7 +46,12 @@ export default function Notice({
         color={color}
         size={18}
       />
-      <Text variant="label" color={color} style={styles.message}>
+      <Text
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={isBanner ? MAX_FIXED_TEXT_SCALE : undefined}
+        style={styles.message}
+      >
         {message}
       </Text>
     </View>

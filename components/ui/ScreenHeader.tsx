@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { navigateBack } from "@/lib/navigation";
-import { createThemedStyles, spacing } from "@/lib/theme";
+import { createThemedStyles, MAX_FIXED_TEXT_SCALE, spacing } from "@/lib/theme";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
 import Logo from "./Logo";
@@ -34,7 +34,7 @@ export default function ScreenHeader({
         role="heading"
         variant="heading"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
       >
         {title}
       </Text>
@@ -43,7 +43,7 @@ export default function ScreenHeader({
           variant="caption"
           color="muted"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
         >
           {subtitle}
         </Text>

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import {
   createThemedStyles,
+  MAX_FIXED_TEXT_SCALE,
   MIN_TOUCH_SIZE,
   radii,
   spacing,
@@ -43,7 +44,7 @@ export default function SegmentedControl<Value extends string | number | null>({
                 variant="label"
                 color={isSelected ? "accent" : "muted"}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
               >
                 {option.label}
               </Text>

@@ -1,6 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { createThemedStyles, radii, spacing } from "@/lib/theme";
+import {
+  createThemedStyles,
+  MAX_FIXED_TEXT_SCALE,
+  radii,
+  spacing,
+} from "@/lib/theme";
 import IconButton from "./IconButton";
 import ProgressBar from "./ProgressBar";
 import Text from "./Text";
@@ -44,7 +49,7 @@ export default function SheetHeader({
               variant="overline"
               color="accent"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
             >
               {overline}
             </Text>
@@ -53,7 +58,7 @@ export default function SheetHeader({
             role="heading"
             variant="title"
             numberOfLines={3}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
           >
             {title}
           </Text>

@@ -29,13 +29,14 @@ export default function Text({
   color = "text",
   isTabular,
   isCentered,
+  maxFontSizeMultiplier = MAX_SCALE_BY_VARIANT[variant] ?? 2,
   style,
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? 2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...props}
       style={[
         typography[variant],

@@ -6,10 +6,13 @@ import { runWithTextScale } from "./text-scale";
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../../screenshots");
 const RENDER_DELAY_MS = 250;
 
-/** The last one is the tests' own setting, which the page keeps afterwards. */
+/**
+ * Each changes one setting, since React Native Web can miss a new scheme during a resize.
+ * The last is the tests' own, which the page keeps afterwards.
+ */
 const VARIANTS = [
-  { colorScheme: "dark", width: 320, height: 640 },
   { colorScheme: "light", width: 320, height: 640 },
+  { colorScheme: "dark", width: 320, height: 640 },
   { colorScheme: "dark", width: 390, height: 844 },
   { colorScheme: "light", width: 390, height: 844 },
 ] as const;
@@ -24,8 +27,6 @@ async function saveScreenshot(page: Page, fileName: string) {
  * and checks both schemes with axe.
  */
 export async function captureState(page: Page, name: string) {
-  // React Native Web can miss a change of colour scheme that arrives during a render.
-  await page.waitForTimeout(RENDER_DELAY_MS);
   for (const { colorScheme, width, height } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
