@@ -30,7 +30,7 @@ import { createOpenApiDocument } from "./http/openapi.ts";
 import { createRequestLogger } from "./http/request-logger.ts";
 import { createResponseCache } from "./http/response-cache.ts";
 import { defineRoute, type Route } from "./http/route.ts";
-import { createRouter } from "./http/router.ts";
+import { addRoutes } from "./http/router.ts";
 import { PUBLIC_DIRECTORY } from "./http/templates.ts";
 import { createJobRunner } from "./jobs/runner.ts";
 import { routes as linkRoutes } from "./links/routes.ts";
@@ -59,7 +59,11 @@ import { routes as ticketRoutes } from "./tickets/routes.ts";
 import { routes as waiverHostRoutes } from "./waivers/host-routes.ts";
 import { routes as waiverRoutes } from "./waivers/routes.ts";
 
+/** Express tries routes in order, so those that a whole audience calls at once come first. */
 const routes: Route[] = [
+  ...scheduleRoutes,
+  ...competitionRoutes,
+  ...orderRoutes,
   defineRoute({
     operationId: "getHealth",
     summary: "Check that the server can read its database",
@@ -91,7 +95,6 @@ const routes: Route[] = [
   ...alertRoutes,
   ...attentionRoutes,
   ...authRoutes,
-  ...competitionRoutes,
   ...competitionHostRoutes,
   ...entryRoutes,
   ...entryHostRoutes,
@@ -102,13 +105,11 @@ const routes: Route[] = [
   ...linkRoutes,
   ...notificationRoutes,
   ...notificationHostRoutes,
-  ...orderRoutes,
   ...orderHostRoutes,
   ...preparationRoutes,
   ...profileRoutes,
   ...resultRoutes,
   ...resultHostRoutes,
-  ...scheduleRoutes,
   ...scheduleHostRoutes,
   ...spreadsheetHostRoutes,
   ...ticketRoutes,
@@ -160,12 +161,10 @@ export function createApp(dependencies: Dependencies): {
   app.disable("x-powered-by");
   app.use(createRequestLogger(context.logger));
   app.use(createCommonHeadersHandler(context.clock));
-  app.use(
-    createRouter(context, routes, {
-      userSession: authenticateUser,
-      hostKey: authenticateHost,
-    }),
-  );
+  addRoutes(app, context, routes, {
+    userSession: authenticateUser,
+    hostKey: authenticateHost,
+  });
   app.use(
     "/static",
     setBrowserHeaders,

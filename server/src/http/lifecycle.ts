@@ -1,6 +1,8 @@
 import { once } from "node:events";
-import { createServer, type RequestListener, type Server } from "node:http";
+import { createServer, type Server } from "node:http";
+import type { Express } from "express";
 import type { Context } from "../context.ts";
+import { createMessageClasses } from "./message-classes.ts";
 
 /** Entries open at a fixed minute, so thousands of connections can arrive at once. */
 const CONNECTION_BACKLOG = 4096;
@@ -11,16 +13,17 @@ const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 const SHUTDOWN_GRACE_MS = 10_000;
 
 export async function startServer(
-  listener: RequestListener,
+  app: Express,
   context: Context,
   host?: string,
 ): Promise<Server> {
   const httpServer = createServer(
     {
+      ...createMessageClasses(app),
       requestTimeout: REQUEST_TIMEOUT_MS,
       keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
     },
-    listener,
+    app,
   );
   context.realtime.attach(httpServer);
   httpServer.listen({

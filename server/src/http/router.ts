@@ -1,8 +1,8 @@
 import compression from "compression";
 import express, {
+  type Express,
   type Request,
   type RequestHandler,
-  type Router,
 } from "express";
 import { z } from "zod";
 import type { Context } from "../context.ts";
@@ -17,7 +17,7 @@ import {
 } from "./route.ts";
 
 /** Each function resolves a bearer token to its caller, or returns undefined to refuse it. */
-export type Authenticators = {
+type Authenticators = {
   [Scheme in Exclude<Security, "public">]: (
     context: Context,
     token: string,
@@ -29,31 +29,17 @@ const compressResponse = compression({ threshold: "4kb" });
 const parseJsonBody = express.json({ limit: "1mb" });
 const parseBulkJsonBody = express.json({ limit: "30mb" });
 
-/** Express tries a router's routes one by one, so each first path segment gets its own router. */
-export function createRouter(
+export function addRoutes(
+  app: Express,
   context: Context,
   routes: Route[],
   authenticators: Authenticators,
-): RequestHandler {
-  const routersBySegment = new Map<string, Router>();
-  for (const route of routes) {
-    const segment = getFirstSegment(route.path);
-    const router = routersBySegment.get(segment) ?? express.Router();
-    routersBySegment.set(segment, router);
-    router[route.method](
+): void {
+  for (const route of routes)
+    app[route.method](
       route.path,
       createHandlers(context, route, authenticators),
     );
-  }
-  return (request, response, next) => {
-    const router = routersBySegment.get(getFirstSegment(request.path));
-    if (router) router(request, response, next);
-    else next();
-  };
-}
-
-function getFirstSegment(path: string): string {
-  return path.split("/", 2)[1]?.toLowerCase() ?? "";
 }
 
 function createHandlers(
