@@ -25,7 +25,9 @@ import {
   getShareUrl,
 } from "./service.ts";
 
-export function getUpcomingCompetitions(context: Context): SerializedJson {
+export function getUpcomingCompetitions(
+  context: Context,
+): Promise<SerializedJson> {
   const now = getInstant(context.clock);
   return context.responseCache.get({
     key: "competitions",

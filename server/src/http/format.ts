@@ -1,3 +1,4 @@
+import { LRUCache } from "lru-cache";
 import type { Currency } from "./fields.ts";
 
 const LOCALE_BY_CURRENCY: Record<Currency, string> = {
@@ -7,22 +8,47 @@ const LOCALE_BY_CURRENCY: Record<Currency, string> = {
   USD: "en-US",
 };
 
-const moneyFormats = new Map<Currency, Intl.NumberFormat>();
-const dateFormats = new Map<string, Intl.DateTimeFormat>();
+const MINUTE_MS = 60_000;
+/** Every UTC offset in use is a multiple of this, so a date never changes within one such period. */
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+const MAX_CACHED_TEXT_COUNT = 10_000;
 
-/** Constructing an Intl format costs far more than using one, so each is kept. */
-function formatInZone(
-  instant: string,
-  timeZone: string,
+const moneyFormats = new Map<Currency, Intl.NumberFormat>();
+
+/**
+ * Intl is slow to construct and to call, and a large schedule repeats its dates and times, so the
+ * formatter keeps its text for each period of `resolutionMs`.
+ */
+function createZoneFormatter(
   options: Intl.DateTimeFormatOptions,
-): string {
-  const key = timeZone + JSON.stringify(options);
-  const format =
-    dateFormats.get(key) ??
-    new Intl.DateTimeFormat("en-GB", { ...options, timeZone });
-  dateFormats.set(key, format);
-  return format.format(new Date(instant));
+  resolutionMs: number,
+): (instant: string, timeZone: string) => string {
+  const formats = new Map<string, Intl.DateTimeFormat>();
+  const texts = new LRUCache<string, string>({ max: MAX_CACHED_TEXT_COUNT });
+  return (instant, timeZone) => {
+    const time = Date.parse(instant);
+    const key = `${timeZone} ${Math.floor(time / resolutionMs)}`;
+    const cachedText = texts.get(key);
+    if (cachedText !== undefined) return cachedText;
+
+    const format =
+      formats.get(timeZone) ??
+      new Intl.DateTimeFormat("en-GB", { ...options, timeZone });
+    formats.set(timeZone, format);
+    const text = format.format(time);
+    texts.set(key, text);
+    return text;
+  };
 }
+
+const formatFullDate = createZoneFormatter(
+  { dateStyle: "full" },
+  QUARTER_HOUR_MS,
+);
+const formatShortDate = createZoneFormatter(
+  { dateStyle: "short" },
+  QUARTER_HOUR_MS,
+);
 
 /** `$22.50` */
 export function formatMoney(amountMinor: number, currency: Currency): string {
@@ -37,20 +63,14 @@ export function formatMoney(amountMinor: number, currency: Currency): string {
 }
 
 /** `14:05` */
-export function formatVenueTime(instant: string, timeZone: string): string {
-  return formatInZone(instant, timeZone, {
-    hour: "2-digit",
-    minute: "2-digit",
-    hourCycle: "h23",
-  });
-}
+export const formatVenueTime = createZoneFormatter(
+  { hour: "2-digit", minute: "2-digit", hourCycle: "h23" },
+  MINUTE_MS,
+);
 
 /** `Saturday 10 July 2027` */
 export function formatVenueDate(instant: string, timeZone: string): string {
-  return formatInZone(instant, timeZone, { dateStyle: "full" }).replace(
-    ",",
-    "",
-  );
+  return formatFullDate(instant, timeZone).replace(",", "");
 }
 
 /** `Saturday 10 July 2027, 14:05` */
@@ -65,8 +85,5 @@ export function formatDate(date: string): string {
 
 /** The `YYYY-MM-DD` date on which `instant` falls in `timeZone`. */
 export function getVenueDate(instant: string, timeZone: string): string {
-  return formatInZone(instant, timeZone, { dateStyle: "short" })
-    .split("/")
-    .reverse()
-    .join("-");
+  return formatShortDate(instant, timeZone).split("/").reverse().join("-");
 }

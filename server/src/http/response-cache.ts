@@ -1,10 +1,13 @@
-import { createHash } from "node:crypto";
-import { gzipSync } from "node:zlib";
+import { hash } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
+import { promisify } from "node:util";
+import { gzip } from "node:zlib";
 import type { Request, Response } from "express";
 import { LRUCache } from "lru-cache";
 import type { z } from "zod";
 
 const MAX_CACHE_BYTES = 128 * 1024 * 1024;
+const compressWithGzip = promisify(gzip);
 
 /** A JSON body that is filtered, serialised and compressed once, then sent many times. */
 export class SerializedJson {
@@ -12,10 +15,10 @@ export class SerializedJson {
   private readonly gzipBody: Buffer;
   private readonly etag: string;
 
-  constructor(value: unknown) {
-    this.body = Buffer.from(JSON.stringify(value));
-    this.gzipBody = gzipSync(this.body);
-    this.etag = `W/"${createHash("sha1").update(this.gzipBody).digest("base64url")}"`;
+  constructor(body: Buffer, gzipBody: Buffer) {
+    this.body = body;
+    this.gzipBody = gzipBody;
+    this.etag = `W/"${hash("sha1", gzipBody, "base64url")}"`;
   }
 
   get byteLength(): number {
@@ -37,32 +40,41 @@ export class SerializedJson {
   }
 }
 
+interface ResponseSource<Schema extends z.ZodType = z.ZodType> {
+  schema: Schema;
+  build: () => z.input<Schema>;
+}
+
 /** Holds public responses only: entries are shared between all callers. */
 export interface ResponseCache {
-  /** Returns the body stored under `key`, calling `build` when its `version` differs. */
-  get<Schema extends z.ZodType>(options: {
-    key: string;
-    version: string | number;
-    schema: Schema;
-    build: () => z.input<Schema>;
-  }): SerializedJson;
+  /** Calls `build` once for each `key` and `version`, however many requests wait for it. */
+  get<Schema extends z.ZodType>(
+    options: ResponseSource<Schema> & { key: string; version: string | number },
+  ): Promise<SerializedJson>;
+}
+
+/** Yields between the steps, since each takes tens of milliseconds on a large schedule. */
+async function serializeJson({
+  schema,
+  build,
+}: ResponseSource): Promise<SerializedJson> {
+  const value = build();
+  await setImmediate();
+  const filteredValue = schema.parse(value);
+  await setImmediate();
+  const body = Buffer.from(JSON.stringify(filteredValue));
+  return new SerializedJson(body, await compressWithGzip(body));
 }
 
 export function createResponseCache(): ResponseCache {
-  const cache = new LRUCache<
-    string,
-    { version: string | number; json: SerializedJson }
-  >({
+  const cache = new LRUCache<string, SerializedJson, ResponseSource>({
     maxSize: MAX_CACHE_BYTES,
-    sizeCalculation: ({ json }) => json.byteLength,
+    sizeCalculation: (json) => json.byteLength,
+    ignoreFetchAbort: true,
+    fetchMethod: (_key, _staleJson, { context }) => serializeJson(context),
   });
   return {
-    get({ key, version, schema, build }) {
-      const cached = cache.get(key);
-      if (cached?.version === version) return cached.json;
-      const json = new SerializedJson(schema.parse(build()));
-      cache.set(key, { version, json });
-      return json;
-    },
+    get: ({ key, version, schema, build }) =>
+      cache.forceFetch(`${key} ${version}`, { context: { schema, build } }),
   };
 }

@@ -1,5 +1,5 @@
 import { groupBy } from "../common/group-by.ts";
-import { addCalendarDays, addSeconds, getEndOfDay } from "../common/time.ts";
+import { addSeconds, getEndOfDay, getStartOfDay } from "../common/time.ts";
 import type { OwnItem } from "./entrant-repository.ts";
 import type { CheckInWindow, ScheduleRecord } from "./schemas.ts";
 
@@ -11,14 +11,22 @@ type TimedItem = Pick<
 >;
 type Period = Omit<CheckInWindow, "entryId">;
 
-const dayEnds = new Map<string, string>();
+interface DayBounds {
+  dayStart: string;
+  dayEnd: string;
+}
+
+const boundsByDay = new Map<string, DayBounds>();
 
 /** Kept per day and zone, because a delay asks for the same one hundreds of times. */
-function getCachedEndOfDay(eventDay: string, timeZone: string): string {
+function getDayBounds(eventDay: string, timeZone: string): DayBounds {
   const key = eventDay + timeZone;
-  const dayEnd = dayEnds.get(key) ?? getEndOfDay(eventDay, timeZone);
-  dayEnds.set(key, dayEnd);
-  return dayEnd;
+  const bounds = boundsByDay.get(key) ?? {
+    dayStart: getStartOfDay(eventDay, timeZone),
+    dayEnd: getEndOfDay(eventDay, timeZone),
+  };
+  boundsByDay.set(key, bounds);
+  return bounds;
 }
 
 function getEarliest(instants: string[]): string {
@@ -34,12 +42,8 @@ function getLatest(instants: string[]): string {
  * start, and outlasts midnight when the item does.
  */
 export function getItemPeriod(item: TimedItem, timeZone: string): Period {
-  const dayEnd = getCachedEndOfDay(item.eventDay, timeZone);
+  const { dayStart, dayEnd } = getDayBounds(item.eventDay, timeZone);
   // An originalStart on a day that the item has left must not open check-in days ahead.
-  const dayStart = getCachedEndOfDay(
-    addCalendarDays(item.eventDay, -1),
-    timeZone,
-  );
   const start =
     item.originalStart < dayStart
       ? item.currentStart

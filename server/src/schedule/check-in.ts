@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from "node:util";
 import { getInstant } from "../clock.ts";
 import { MINUTES_PER_DAY } from "../common/time.ts";
 import { getHostCompetition } from "../competitions/service.ts";
@@ -9,7 +8,7 @@ import { createPage, type Page, type PageQuery } from "../http/pagination.ts";
 import { calculateCheckInWindows, getItemPeriod } from "./check-in-windows.ts";
 import {
   listHostCheckIns,
-  listItemParticipants,
+  listParticipantUserIds,
   listUserItems,
   listUserItemsEndingAfter,
 } from "./entrant-repository.ts";
@@ -109,8 +108,7 @@ export function invalidateCheckInWindows(
     const itemIds = changes
       .filter((change) => changesWindow(change, timeZone))
       .map(({ after }) => after.id);
-    const participants = listItemParticipants(context.database, itemIds);
-    for (const userId of new Set(participants.map((item) => item.userId))) {
+    for (const userId of listParticipantUserIds(context.database, itemIds)) {
       context.realtime.invalidateUser(userId, ["entries"]);
     }
   });
@@ -120,11 +118,11 @@ function changesWindow(
   { before, after }: ScheduleChange,
   timeZone: string,
 ): boolean {
+  const periodBefore = getItemPeriod(before, timeZone);
+  const periodAfter = getItemPeriod(after, timeZone);
   return (
     (before.status === "cancelled") !== (after.status === "cancelled") ||
-    !isDeepStrictEqual(
-      getItemPeriod(before, timeZone),
-      getItemPeriod(after, timeZone),
-    )
+    periodBefore.opensAt !== periodAfter.opensAt ||
+    periodBefore.closesAt !== periodAfter.closesAt
   );
 }

@@ -32,27 +32,41 @@ const PARTICIPATION_CONDITIONS = [
      SELECT 1 FROM schedule_items WHERE entryId = entries.id AND kind = 'competitor'))`,
 ];
 
-/** `tables` lists entries and items in join order, starting with the one that `filter` narrows. */
-function listOwnItems(
-  database: Database,
-  { tables, filter }: { tables: string; filter: string },
-  parameters: object,
-): OwnItem[] {
-  const selects = PARTICIPATION_CONDITIONS.map(
+const OWN_ITEM_COLUMNS = `
+  items.id, items.competitionId, items.kind, items.sectionId, entries.id AS entryId,
+  coalesce(items.title, entries.title) AS title, items.competitorNumber, items.stageName,
+  items.eventDay, items.originalStart, items.currentStart, items.durationSeconds,
+  items.status, entries.userId, entries.performerIds, entries.checkedInAt, ${PROFILE_NAMES},
+  sections.name AS sectionName, sections.sectionNumber, competitions.timeZone`;
+
+interface ParticipationScope {
+  /** Entries and items in join order, starting with the one that `filter` narrows. */
+  tables: string;
+  filter: string;
+}
+
+function selectParticipations(
+  columns: string,
+  { tables, filter }: ParticipationScope,
+): string {
+  return PARTICIPATION_CONDITIONS.map(
     (condition) => `
-      SELECT items.id, items.competitionId, items.kind, items.sectionId, entries.id AS entryId,
-        coalesce(items.title, entries.title) AS title, items.competitorNumber, items.stageName,
-        items.eventDay, items.originalStart, items.currentStart, items.durationSeconds,
-        items.status, entries.userId, entries.performerIds, entries.checkedInAt, ${PROFILE_NAMES},
-        sections.name AS sectionName, sections.sectionNumber, competitions.timeZone
-      FROM ${tables}
+      SELECT ${columns} FROM ${tables}
       CROSS JOIN sections ON sections.id = entries.sectionId
       WHERE ${filter} AND ${condition} AND competitions.id = entries.competitionId
         AND entries.status IN ('paid', 'unpaid') AND competitions.scheduleStatus = 'published'`,
-  );
+  ).join(" UNION ALL ");
+}
+
+function listOwnItems(
+  database: Database,
+  scope: ParticipationScope,
+  parameters: object,
+): OwnItem[] {
   return database
     .all<Row<OwnItem>>(
-      `SELECT * FROM (${selects.join(" UNION ALL ")}) ORDER BY eventDay, currentStart, id, entryId`,
+      `SELECT * FROM (${selectParticipations(OWN_ITEM_COLUMNS, scope)})
+       ORDER BY eventDay, currentStart, id, entryId`,
       parameters,
     )
     .map((row) => ({
@@ -64,8 +78,10 @@ function listOwnItems(
 
 const ENTRIES_FIRST =
   "entries CROSS JOIN competitions CROSS JOIN schedule_items AS items";
-const ITEMS_FIRST =
-  "schedule_items AS items CROSS JOIN entries CROSS JOIN competitions";
+const ITEM_IDS_SCOPE: ParticipationScope = {
+  tables: "schedule_items AS items CROSS JOIN entries CROSS JOIN competitions",
+  filter: "items.id IN (SELECT value FROM json_each(:itemIds))",
+};
 
 export function listUserItems(
   database: Database,
@@ -99,8 +115,19 @@ export function listItemParticipants(
   database: Database,
   itemIds: string[],
 ): OwnItem[] {
-  const filter = "items.id IN (SELECT value FROM json_each(:itemIds))";
-  return listOwnItems(database, { tables: ITEMS_FIRST, filter }, { itemIds });
+  return listOwnItems(database, ITEM_IDS_SCOPE, { itemIds });
+}
+
+export function listParticipantUserIds(
+  database: Database,
+  itemIds: string[],
+): string[] {
+  return database
+    .all<{ userId: string }>(
+      `SELECT DISTINCT userId FROM (${selectParticipations("entries.userId", ITEM_IDS_SCOPE)})`,
+      { itemIds },
+    )
+    .map((row) => row.userId);
 }
 
 export function listEntrantIds(

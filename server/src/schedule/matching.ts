@@ -34,7 +34,7 @@ export function matchStoredRecords(
   const unmatchedInputs = new Set(inputs.toSorted(compareStarts));
   const unmatchedRecords = new Set(storedRecords);
   for (const getQualifier of qualifiers) {
-    if (unmatchedRecords.size === 0) break;
+    if (unmatchedRecords.size === 0 || unmatchedInputs.size === 0) break;
     const getKey = (item: Item): string =>
       `${getIdentity(item)}\n${getQualifier(item)}`;
     // Reversed, so that pop returns the earliest record.

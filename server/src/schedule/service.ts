@@ -59,7 +59,7 @@ export function getPublishedSchedule(
 export function getCachedSchedule(
   context: Context,
   competitionId: string,
-): SerializedJson {
+): Promise<SerializedJson> {
   return context.responseCache.get({
     key: `schedule:${competitionId}`,
     version: getPublishedRevision(context, competitionId),

@@ -2,6 +2,7 @@ import { setImmediate } from "node:timers/promises";
 import type { z } from "zod";
 import type { Difference } from "../common/replacement.ts";
 import { ApiError, type FieldIssue } from "../http/errors.ts";
+import { mapInBatches, ROWS_PER_BATCH } from "./batches.ts";
 import {
   createFileError,
   createImportError,
@@ -10,8 +11,6 @@ import {
 import { RowReader } from "./row-reader.ts";
 import type { ImportReport, SheetRecord } from "./schemas.ts";
 import type { Table } from "./table.ts";
-
-const ROWS_PER_BATCH = 1000;
 
 /** Maps a sheet onto the schema and the service of the JSON API, which hold every rule. */
 interface Importer<Item, Stored> {
@@ -125,19 +124,6 @@ async function readItems<Item>(
     result.rowNumbers.push(row.number);
   }
   return result;
-}
-
-/** Yields to the event loop, so that a large report does not stall other requests. */
-async function mapInBatches<Input, Output>(
-  inputs: Input[],
-  transform: (input: Input) => Output,
-): Promise<Output[]> {
-  const outputs: Output[] = [];
-  for (let start = 0; start < inputs.length; start += ROWS_PER_BATCH) {
-    await setImmediate();
-    outputs.push(...inputs.slice(start, start + ROWS_PER_BATCH).map(transform));
-  }
-  return outputs;
 }
 
 function removeEmptyCells(record: SheetRecord): SheetRecord {

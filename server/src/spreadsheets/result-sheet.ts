@@ -6,6 +6,7 @@ import {
   resultItemInputSchema,
   type ResultRecord,
 } from "../results/schemas.ts";
+import { mapInBatches } from "./batches.ts";
 import {
   createGroupReader,
   getGroupColumn,
@@ -125,10 +126,10 @@ export async function importResults(
 }
 
 /** One row for each confirmed entry, and for any other entry that has a result. */
-export function exportResults(
+export async function exportResults(
   context: Context,
   competition: Competition,
-): Sheet {
+): Promise<Sheet> {
   const references = new ReferenceIndex(context, competition.id);
   const resultsByEntry = getResultsByEntry(context, competition);
   const results = [...resultsByEntry.values()];
@@ -151,7 +152,7 @@ export function exportResults(
         results.map((result) => result.awards),
       ),
     ],
-    records: [...entryIds].map((entryId) => {
+    records: await mapInBatches([...entryIds], (entryId) => {
       const result = resultsByEntry.get(entryId);
       return {
         ...references.writeEntry(entryId),

@@ -7,6 +7,7 @@ import {
   type ScheduleRecord,
 } from "../schedule/schemas.ts";
 import { getHostSchedule, replaceSchedule } from "../schedule/service.ts";
+import { mapInBatches } from "./batches.ts";
 import { ReferenceIndex, REFERENCE_COLUMNS } from "./reference-index.ts";
 import { importTable } from "./import.ts";
 import type { SheetLayout } from "./layout.ts";
@@ -109,10 +110,10 @@ export async function importSchedule(
 }
 
 /** The schedule, then each section and confirmed entry that is not in it, without a time. */
-export function exportSchedule(
+export async function exportSchedule(
   context: Context,
   competition: Competition,
-): Sheet {
+): Promise<Sheet> {
   const references = new ReferenceIndex(context, competition.id);
   const { items } = getHostSchedule(
     context,
@@ -122,7 +123,9 @@ export function exportSchedule(
   const scheduledIds = new Set(
     items.filter((item) => item.kind !== "rehearsal").map((item) => item.refId),
   );
-  const records = items.map((item) => writeItem(item, competition, references));
+  const records = await mapInBatches(items, (item) =>
+    writeItem(item, competition, references),
+  );
   for (const section of references.sections) {
     const entries = references
       .getConfirmedEntries(section.id)
