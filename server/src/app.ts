@@ -165,11 +165,8 @@ export function createApp(dependencies: Dependencies): {
     userSession: authenticateUser,
     hostKey: authenticateHost,
   });
-  app.use(
-    "/static",
-    setBrowserHeaders,
-    express.static(PUBLIC_DIRECTORY, { maxAge: "1h" }),
-  );
+  app.use(setBrowserHeaders);
+  app.use("/static", express.static(PUBLIC_DIRECTORY, { maxAge: "1h" }));
   app.use(handleUnknownRoute);
   app.use(createErrorHandler(context.logger));
   return { app, context };

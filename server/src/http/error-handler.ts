@@ -1,6 +1,7 @@
-import type { ErrorRequestHandler, Request } from "express";
+import type { ErrorRequestHandler, Request, Response } from "express";
 import type { Logger } from "pino";
 import { ApiError } from "./errors.ts";
+import { renderTemplate } from "./templates.ts";
 
 const STORAGE_ERROR_CODE =
   /^(ENOSPC|EDQUOT|EFBIG|EIO|EROFS|SQLITE_(FULL|IOERR|READONLY))/;
@@ -28,7 +29,12 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   };
 }
 
-export function handleUnknownRoute(request: Request): never {
+/** A browser that opens a mistyped link gets a page, and every other client the JSON error. */
+export function handleUnknownRoute(request: Request, response: Response): void {
+  if (request.accepts("json", "html") === "html")
+    return void response
+      .status(404)
+      .send(renderTemplate("pages/not-found", {}));
   throw new ApiError(
     "not_found",
     `No route matches ${request.method} ${request.path}`,

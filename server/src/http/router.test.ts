@@ -1,5 +1,5 @@
 import { pino } from "pino";
-import { expect, test, vi } from "vitest";
+import { expect, test } from "vitest";
 import { createTestUser } from "../../test/support/factories.ts";
 import { startTestServer } from "../../test/support/server.ts";
 
@@ -49,6 +49,20 @@ test.each([
   },
 );
 
+test.each([
+  ["*/*", "application/json"],
+  ["text/html,*/*;q=0.8", "text/html"],
+])(
+  "an unknown path answers Accept %s with a 404 in %s",
+  async (accept, expectedType) => {
+    const server = await startTestServer();
+
+    const response = await server.guest.get("/piar").accept(accept);
+
+    expect([response.status, response.type]).toEqual([404, expectedType]);
+  },
+);
+
 test("the request log holds route patterns, and no token or name", async () => {
   const logLines: string[] = [];
   const server = await startTestServer({
@@ -61,7 +75,7 @@ test("the request log holds route patterns, and no token or name", async () => {
   await postProfileText(user, '{"name":"Mia Tane"');
   await user.client.get("/waivers/link-secret");
 
-  await vi.waitFor(() => expect(logLines.join()).toContain("/waivers/:token"));
+  await expect.poll(() => logLines.join()).toContain("/waivers/:token");
   expect(logLines.join()).not.toMatch(
     new RegExp(`link-secret|Mia Tane|${user.token}`),
   );

@@ -1,5 +1,6 @@
 import type { Database } from "../database/database.ts";
 import type { Row } from "../database/row.ts";
+import { selectProfileList } from "../profiles/list-query.ts";
 import type { HostCheckIn, ScheduleRecord } from "./schemas.ts";
 
 /** An item in which an entry takes part, with that entry's private fields. */
@@ -17,9 +18,7 @@ export interface OwnItem extends Omit<
   timeZone: string;
 }
 
-const PROFILE_NAMES = `
-  (SELECT json_group_array(profiles.name) FROM json_each(entries.profileIds) AS chosen
-   CROSS JOIN profiles ON profiles.id = chosen.value) AS profileNames`;
+const PROFILE_NAMES = `${selectProfileList("entries.profileIds", "profiles.name")} AS profileNames`;
 
 /**
  * An entry takes part in its own items and its section's rehearsals. Where the host has given

@@ -1,5 +1,6 @@
 import type { Database } from "../database/database.ts";
 import type { Row } from "../database/row.ts";
+import { selectProfileList } from "../profiles/list-query.ts";
 import type { ScheduleRevisionEvent } from "./events.ts";
 import { getCompetitorId } from "./competitor-id.ts";
 import type { ScheduleItem, ScheduleRecord } from "./schemas.ts";
@@ -21,9 +22,8 @@ const SELECT_PUBLIC_ITEMS = `
     iif(entries.status = 'withdrawn' AND items.status = 'scheduled', 'cancelled', items.status)
       AS status,
     sections.sectionNumber, sections.name AS sectionName,
-    (SELECT json_group_array(json_object('id', profiles.id, 'name', profiles.publicName))
-     FROM json_each(entries.profileIds) AS chosen
-     CROSS JOIN profiles ON profiles.id = chosen.value) AS competitors
+    ${selectProfileList("entries.profileIds", "json_object('id', profiles.id, 'name', profiles.publicName)")}
+      AS competitors
   FROM schedule_items AS items
   LEFT JOIN entries ON entries.id = items.entryId
   LEFT JOIN sections ON sections.id = items.sectionId`;

@@ -1,4 +1,5 @@
 import type { Database } from "../database/database.ts";
+import { selectProfileList } from "../profiles/list-query.ts";
 
 export interface SheetEntry {
   id: string;
@@ -18,12 +19,10 @@ export function listSheetEntries(
   database: Database,
   competitionId: string,
 ): SheetEntry[] {
-  return database.all(
+  const rows = database.all<SheetEntry>(
     `SELECT entries.id, entries.sectionId, entries.title, users.email AS contactEmail,
        status = 'paid' OR status = 'unpaid' AND holdExpiresAt IS NULL AS isConfirmed,
-       (SELECT group_concat(profiles.name, ' & ' ORDER BY chosen.key)
-        FROM json_each(entries.profileIds) AS chosen
-        JOIN profiles ON profiles.id = chosen.value) AS performerNames,
+       ${selectProfileList("entries.profileIds", "profiles.name")} AS performerNames,
        (SELECT competitorNumber FROM schedule_items
         WHERE entryId = entries.id AND kind = 'competitor' LIMIT 1) AS competitorNumber,
        musicFileId, files.extension AS musicExtension, files.byteCount AS musicByteCount
@@ -33,4 +32,8 @@ export function listSheetEntries(
      WHERE entries.competitionId = :competitionId ORDER BY entries.id`,
     { competitionId },
   );
+  return rows.map((row) => ({
+    ...row,
+    performerNames: JSON.parse(row.performerNames).join(" & "),
+  }));
 }

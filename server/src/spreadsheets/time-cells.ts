@@ -1,5 +1,7 @@
-import { format, isValid, parse } from "date-fns";
-import { fromZonedTime } from "date-fns-tz";
+import { fromZonedTime } from "date-fns-tz/fromZonedTime";
+import { format } from "date-fns/format";
+import { isValid } from "date-fns/isValid";
+import { parse } from "date-fns/parse";
 import type { Country } from "../http/fields.ts";
 import { formatVenueTime } from "../http/format.ts";
 import { CellError } from "./issues.ts";

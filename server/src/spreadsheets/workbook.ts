@@ -1,7 +1,6 @@
 import { once } from "node:events";
 import { createRequire } from "node:module";
 import { Worker } from "node:worker_threads";
-import writeExcelFile from "write-excel-file/node";
 import type { SheetRow } from "./layout.ts";
 import type { Sheet } from "./schemas.ts";
 import {
@@ -58,7 +57,7 @@ export async function readWorkbook(
 }
 
 /** Strings are written as text cells, so none becomes a formula. */
-export function writeWorkbook(
+export async function writeWorkbook(
   { columns, records }: Sheet,
   name: string,
 ): Promise<Buffer> {
@@ -75,6 +74,8 @@ export function writeWorkbook(
       Math.max(column.length, COLUMN_WIDTH.min),
     ),
   );
+  // Imported on first use, because it is the slowest of the server's modules to load.
+  const { default: writeExcelFile } = await import("write-excel-file/node");
   return writeExcelFile([header, ...rows], {
     sheet: name,
     stickyRowsCount: 1,
