@@ -21,8 +21,8 @@
 }
 .days {
   display: flex;
+  flex-wrap: wrap;
   padding: 3px;
-  overflow-x: auto;
   background: var(--divider);
   border: 1px solid var(--border);
   border-radius: 12px;
@@ -32,10 +32,10 @@
   flex: 1 0 auto;
   place-items: center;
   min-height: 44px;
-  padding: 0 12px;
+  padding: 0 8px;
   border-radius: 9px;
   color: var(--muted);
-  font-size: 15px;
+  font-size: clamp(13px, 4vw, 15px);
   text-decoration: none;
   outline-offset: -3px;
 }
@@ -44,6 +44,21 @@
   box-shadow: 0 1px 3px #0d131d26;
   color: var(--accent);
   font-weight: 700;
+}
+
+.on-stage-now {
+  display: grid;
+  margin: 0;
+  padding-block: 16px;
+  border-radius: 20px;
+  text-decoration: none;
+}
+.on-stage-now b {
+  font-size: 21px;
+  font-weight: 800;
+}
+#schedule > h3 {
+  margin-top: 12px;
 }
 
 .running-order {
@@ -55,6 +70,7 @@
 }
 .running-order li {
   position: relative;
+  scroll-margin-top: 30vh;
   display: flex;
   align-items: center;
   gap: 12px;

@@ -174,6 +174,9 @@ main,
     sans-serif;
 }
 
+::placeholder {
+  color: var(--muted);
+}
 .field .code-input {
   min-height: 72px;
   color: var(--accent);

@@ -50,7 +50,24 @@
 .transfer .button {
   grid-column: 1 / -1;
   width: 100%;
-  accent-color: var(--accent);
+}
+progress {
+  height: 8px;
+  overflow: hidden;
+  appearance: none;
+  background: var(--border);
+  border: 0;
+  border-radius: 4px;
+}
+/* A browser drops a whole selector list that names another engine's pseudo-element. */
+progress::-webkit-progress-bar {
+  background: var(--border);
+}
+progress::-webkit-progress-value {
+  background: var(--accent);
+}
+progress::-moz-progress-bar {
+  background: var(--accent);
 }
 
 .card-footer {

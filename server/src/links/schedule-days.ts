@@ -74,6 +74,7 @@ function describeRow(item: ScheduleItem, timeZone: string): object {
   const time = formatVenueTime(item.currentStart, timeZone);
   const originalTime = formatVenueTime(item.originalStart, timeZone);
   return {
+    id: item.id,
     kind: item.kind,
     status: item.status,
     time,

@@ -1,6 +1,7 @@
 import QRCode from "qrcode";
 import {
   createSpacer,
+  drawRule,
   keepWithNext,
   layOutRow,
   type Box,
@@ -14,6 +15,7 @@ import { COLORS, PAGE_MARGIN, TEXT_STYLES } from "./theme.ts";
 type Block<Kind> = Extract<PdfBlock, { kind: Kind }>;
 
 const BLOCK_GAP = 12;
+const FACT_GUTTER = 20;
 const HEADING_ASIDE_WIDTH = 140;
 const HIGHLIGHT_PADDING = 16;
 const TOTALS_WIDTH = 270;
@@ -42,6 +44,14 @@ function layOutHeading(canvas: Canvas, block: Block<"heading">): Box[] {
   );
 }
 
+function layOutDivider(canvas: Canvas): Box {
+  return {
+    height: BLOCK_GAP / 2,
+    keepWithNext: true,
+    draw: (top) => drawRule(canvas, top + BLOCK_GAP / 2),
+  };
+}
+
 function layOutParagraph(canvas: Canvas, block: Block<"paragraph">): Box[] {
   const style = block.isMuted ? TEXT_STYLES.muted : TEXT_STYLES.body;
   return layOutRow(
@@ -61,13 +71,13 @@ function* layOutFacts(
       .slice(start, start + columnCount)
       .map(({ label, value }, index): TextColumn => ({
         left: index * columnWidth,
-        width: columnWidth - BLOCK_GAP,
+        width: columnWidth - FACT_GUTTER,
         texts: [
           [label.toUpperCase(), TEXT_STYLES.label],
           [value, TEXT_STYLES.body],
         ],
       }));
-    yield* layOutRow(canvas, columns, { paddingBottom: BLOCK_GAP });
+    yield* layOutRow(canvas, columns, { paddingBottom: BLOCK_GAP + 4 });
   }
 }
 
@@ -131,7 +141,10 @@ function layOutQrCode(canvas: Canvas, block: Block<"qrCode">): Box[] {
     left: 0,
     width: canvas.width,
     align: "center",
-    texts: [[block.caption, TEXT_STYLES.muted]],
+    texts: [
+      [block.code, TEXT_STYLES.heading],
+      [block.caption, TEXT_STYLES.muted],
+    ],
   };
   return [
     {
@@ -150,6 +163,8 @@ export function* layOutBlock(
   switch (block.kind) {
     case "heading":
       return yield* layOutHeading(canvas, block);
+    case "divider":
+      return yield layOutDivider(canvas);
     case "paragraph":
       return yield* layOutParagraph(canvas, block);
     case "facts":

@@ -48,5 +48,7 @@ export type PdfBlock =
   | { kind: "table"; columns: PdfColumn[]; rows: PdfRow[] }
   /** Right-aligned amounts, for use under a table. */
   | { kind: "totals"; totals: (PdfFact & { isStrong?: boolean })[] }
-  | { kind: "qrCode"; payload: string; caption: string }
+  /** `code` is the payload as someone would type it. */
+  | { kind: "qrCode"; payload: string; code: string; caption: string }
+  | { kind: "divider" }
   | { kind: "pageBreak" };

@@ -58,6 +58,17 @@ describe("text", () => {
     expect((await extractPdfText(pdf)).match(/X/g)).toHaveLength(500);
   });
 
+  test("an address wider than its column breaks after its punctuation", async () => {
+    const pdf = await renderBlocks({
+      kind: "facts",
+      facts: [{ label: "From", value: "secretary@southerncomps.example" }],
+    });
+
+    expect(await extractPdfText(pdf)).toContain(
+      "secretary@southerncomps. example",
+    );
+  });
+
   test("a table cell taller than a page continues on the next", async () => {
     const pdf = await renderBlocks({
       kind: "table",

@@ -34,7 +34,17 @@ export function measureLine(
   return { runs, width, style };
 }
 
-/** Breaks at spaces, and between graphemes in a word that is wider than `maxWidth`. */
+/** Splits a word that is too wide after its punctuation, as in an address, or else into graphemes. */
+function splitWideWord(
+  word: string,
+  isTooWide: (text: string) => boolean,
+): string[] {
+  if (!isTooWide(word)) return [word];
+  return word
+    .split(/(?<=[-@./])/)
+    .flatMap((part) => (isTooWide(part) ? splitGraphemes(part) : [part]));
+}
+
 function wrapParagraph(
   document: PDFKit.PDFDocument,
   paragraph: string,
@@ -49,7 +59,7 @@ function wrapParagraph(
   const tokens = paragraph
     .split(/(?<= )/)
     .flatMap((word) =>
-      measureWidth(word) > maxWidth ? splitGraphemes(word) : [word],
+      splitWideWord(word, (text) => measureWidth(text) > maxWidth),
     );
   const lines: string[] = [];
   let line = "";

@@ -21,7 +21,7 @@ test("a generated report holds the placing, awards, scores and feedback", async 
 
   expect(await readReportText()).toContain(
     "PLACING 1st place Awards Most Promising Junior (special award) " +
-      "A. Whitford 92.5 Lovely lines. L. Faleolo 90 Feedback A moving performance.",
+      "A. Whitford 92.5 Lovely lines. L. Faleolo 90.0 Feedback A moving performance.",
   );
 });
 

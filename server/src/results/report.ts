@@ -54,7 +54,10 @@ function describeFeedback(
   heading: { text: string; aside?: string },
   feedback: Pick<Result, "feedbackText" | "audioFileId">,
 ): PdfBlock[] {
-  const blocks: PdfBlock[] = [{ kind: "heading", ...heading }];
+  const blocks: PdfBlock[] = [
+    { kind: "divider" },
+    { kind: "heading", ...heading },
+  ];
   if (feedback.feedbackText) {
     blocks.push({ kind: "paragraph", text: feedback.feedbackText });
   }
@@ -63,6 +66,19 @@ function describeFeedback(
     blocks.push({ kind: "paragraph", text, isMuted: true });
   }
   return blocks;
+}
+
+/** Every score has the same number of decimals, as in the app: `92.5`, `90.0`. */
+function describeJudges({ judgeScores }: Result): PdfBlock[] {
+  const decimalCount = Math.max(
+    ...judgeScores.map(({ score }) => String(score).split(".")[1]?.length ?? 0),
+  );
+  return judgeScores.flatMap((judge) =>
+    describeFeedback(
+      { text: judge.judgeName, aside: judge.score?.toFixed(decimalCount) },
+      judge,
+    ),
+  );
 }
 
 function renderReport(
@@ -99,12 +115,7 @@ function renderReport(
       { kind: "facts", facts: facts.filter(({ value }) => value !== "") },
       ...describePlacing(result, performance.competitorCount),
       ...describeAwards(result),
-      ...result.judgeScores.flatMap((judge) =>
-        describeFeedback(
-          { text: judge.judgeName, aside: judge.score?.toString() },
-          judge,
-        ),
-      ),
+      ...describeJudges(result),
       ...(hasGeneralFeedback
         ? describeFeedback({ text: "Feedback" }, result)
         : []),

@@ -53,11 +53,10 @@ export function buildTicketsPdf(
       {
         kind: "qrCode",
         payload: ticket.qrPayload,
-        caption: `${ticket.qrPayload.replace(/(.{4})(?=.)/g, "$1 ")}\n${
-          ticket.usedAt
-            ? "This ticket has been used."
-            : "Show this at the door, printed or on a phone. It can be scanned once."
-        }`,
+        code: ticket.qrPayload.replace(/(.{4})(?=.)/g, "$1 "),
+        caption: ticket.usedAt
+          ? "This ticket has been used."
+          : "Show this at the door, printed or on a phone. It can be scanned once.",
       },
       { kind: "pageBreak" },
     ]),
