@@ -5,6 +5,7 @@ import { SMTPServer } from "smtp-server";
 
 export interface ReceivedMail {
   to: string;
+  replyTo?: string;
   subject: string;
   text: string;
   html: string;
@@ -42,6 +43,7 @@ export async function startSmtpInbox(): Promise<SmtpInbox> {
       simpleParser(stream).then((mail) => {
         receivedMail.unshift({
           to: session.envelope.rcptTo[0]?.address ?? "",
+          replyTo: mail.replyTo?.text,
           subject: mail.subject ?? "",
           text: mail.text ?? "",
           html: mail.html || "",

@@ -1,4 +1,5 @@
 import { createToken } from "../../src/database/tokens.ts";
+import type { HostInput } from "../../src/hosts/schemas.ts";
 import { authenticateHost, createHost } from "../../src/hosts/service.ts";
 import { requireFound } from "../../src/http/errors.ts";
 import type { DevServer } from "../dev-server.ts";
@@ -19,6 +20,11 @@ type SeededCompetitions = Record<
   SeededCompetition
 >;
 
+/** Returns the host's id. Its key is discarded. */
+function seedHost({ context }: DevServer, input: HostInput): string {
+  return createHost(context, input, createToken()).id;
+}
+
 export async function seedCompetitions(
   server: DevServer,
 ): Promise<SeededCompetitions> {
@@ -28,26 +34,10 @@ export async function seedCompetitions(
     "Host",
     DEV_HOST_KEY,
   ).hostId;
-  const southernHostId = createHost(
-    context,
-    SAMPLE_HOSTS.southern,
-    createToken(),
-  ).id;
-  const australianHostId = createHost(
-    context,
-    SAMPLE_HOSTS.australian,
-    createToken(),
-  ).id;
-  const britishHostId = createHost(
-    context,
-    SAMPLE_HOSTS.british,
-    createToken(),
-  ).id;
-  const americanHostId = createHost(
-    context,
-    SAMPLE_HOSTS.american,
-    createToken(),
-  ).id;
+  const southernHostId = seedHost(server, SAMPLE_HOSTS.southern);
+  const australianHostId = seedHost(server, SAMPLE_HOSTS.australian);
+  const britishHostId = seedHost(server, SAMPLE_HOSTS.british);
+  const americanHostId = seedHost(server, SAMPLE_HOSTS.american);
 
   const [harbour, hibiscus, riverCity, wellingtonSpeech, bathPiano] =
     await Promise.all([

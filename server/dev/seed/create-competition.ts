@@ -1,7 +1,7 @@
 import { fromZonedTime } from "date-fns-tz/fromZonedTime";
 import type { z } from "zod";
 import { getInstant } from "../../src/clock.ts";
-import { MINUTES_PER_DAY } from "../../src/common/time.ts";
+import { addCalendarDays } from "../../src/common/time.ts";
 import { formatDateRange } from "../../src/competitions/date-range.ts";
 import { createExtra } from "../../src/competitions/extra-service.ts";
 import {
@@ -99,10 +99,7 @@ function createCompetitionInput(
 
   function getDate(offsetDays: number): string {
     const today = getVenueDate(getInstant(context.clock), timeZone);
-    const offsetMilliseconds = offsetDays * MINUTES_PER_DAY * 60_000;
-    return new Date(Date.parse(today) + offsetMilliseconds)
-      .toISOString()
-      .slice(0, 10);
+    return addCalendarDays(today, offsetDays);
   }
 
   function getVenueInstant(

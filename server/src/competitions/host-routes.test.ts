@@ -177,6 +177,17 @@ describe("posters", () => {
     });
   });
 
+  test("keeps an upload when an edit sends its posterUrl back", async () => {
+    const { server, host, path } = await arrangeCompetition();
+    const { body: competition } = await host.client
+      .put(`${path}/poster`)
+      .attach("file", await createImage(10, 10), "poster.png");
+
+    await host.client.patch(path).send(competition).expect(200);
+
+    await server.guest.get(new URL(competition.posterUrl).pathname).expect(200);
+  });
+
   test("refuses a truncated image", async () => {
     const { host, path } = await arrangeCompetition();
     const image = (await createImage(800, 800)).subarray(0, 300);

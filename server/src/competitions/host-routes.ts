@@ -1,6 +1,6 @@
 import { announceCompetition } from "../alerts/service.ts";
 import type { Context } from "../context.ts";
-import { endInvitesByStart } from "../entries/waitlist.ts";
+import { alignInvitesWithStart } from "../entries/waitlist.ts";
 import { describeUploadBody } from "../files/schemas.ts";
 import { deleteFile } from "../files/service.ts";
 import { getFilePath } from "../files/storage.ts";
@@ -82,7 +82,7 @@ export const routes: Route[] = [
     handler: (context, { hostId, params, body }) =>
       context.database.transaction(() => {
         const competition = editCompetition(context, hostId, params.id, body);
-        endInvitesByStart(context, competition);
+        alignInvitesWithStart(context, competition);
         return addPosterUrl(context, competition);
       }),
   }),

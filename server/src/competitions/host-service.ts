@@ -13,7 +13,7 @@ import {
   updateCompetition,
 } from "./repository.ts";
 import type { Competition, CompetitionInput } from "./schemas.ts";
-import { getHostCompetition } from "./service.ts";
+import { getHostCompetition, getPosterUrl } from "./service.ts";
 import { deriveVenueTimeFields } from "./time-zone.ts";
 
 type DerivedField = keyof ReturnType<typeof deriveVenueTimeFields>;
@@ -57,7 +57,11 @@ export function editCompetition(
 ): Competition {
   return context.database.transaction(() => {
     const stored = getHostCompetition(context, hostId, id);
-    const competition = buildCompetition({ ...stored, ...changes });
+    const competition = buildCompetition({
+      ...stored,
+      ...changes,
+      ...resolvePoster(context, stored, changes.posterUrl),
+    });
     if (
       competition.currency !== stored.currency &&
       hasOrders(context.database, id)
@@ -67,11 +71,22 @@ export function editCompetition(
         `currency cannot change, because competition ${id} has orders in ${stored.currency}`,
       );
     }
-    if (changes.posterUrl !== undefined) competition.posterFileId = null;
     updateCompetition(context.database, competition);
     invalidateEntrants(context, id);
     return competition;
   });
+}
+
+/** A host may send back the record that it read, whose `posterUrl` names the uploaded poster. */
+function resolvePoster(
+  context: Context,
+  stored: Competition,
+  posterUrl: string | null | undefined,
+): Pick<Competition, "posterUrl" | "posterFileId"> {
+  if (posterUrl === undefined || posterUrl === getPosterUrl(context, stored)) {
+    return { posterUrl: stored.posterUrl, posterFileId: stored.posterFileId };
+  }
+  return { posterUrl, posterFileId: null };
 }
 
 /** Publishing again changes nothing. */

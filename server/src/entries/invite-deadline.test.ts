@@ -39,3 +39,17 @@ test("a start moved into the past expires an open invite", async () => {
 
   expect((await invitee.readEntry()).invite.state).toBe("expired");
 });
+
+test("a postponed start offers capacity that was freed after the first start", async () => {
+  const { server, host, competition, paidEntry, first } = await arrangeQueue();
+  server.clock.setTime(competition.startsAt);
+  await host.client
+    .post(`/host/entries/${paidEntry.id}/cancellation`)
+    .expect(200);
+
+  await host.client
+    .patch(`/host/competitions/${competition.id}`)
+    .send({ startDate: "2027-07-11" });
+
+  expect((await first.readEntry()).status).toBe("invited");
+});

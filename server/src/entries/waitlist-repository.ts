@@ -91,6 +91,19 @@ export function listWaitingUserIds(
     .map((row) => row.userId);
 }
 
+export function listWaitlistedSectionIds(
+  database: Database,
+  competitionId: string,
+): string[] {
+  return database
+    .all<{ sectionId: string }>(
+      `SELECT DISTINCT sectionId FROM entries
+       WHERE competitionId = :competitionId AND status = 'waitlisted'`,
+      { competitionId },
+    )
+    .map((row) => row.sectionId);
+}
+
 /** Returns the entries whose open invite ended after `deadline`, and now ends at it. */
 export function shortenOpenInvites(
   database: Database,

@@ -15,6 +15,7 @@ import {
   listDueInviteEntryIds,
   listOldestWaitlistedIds,
   listWaitingUserIds,
+  listWaitlistedSectionIds,
   shortenOpenInvites,
 } from "./waitlist-repository.ts";
 
@@ -95,13 +96,16 @@ function notifyInvitee(
   context.realtime.invalidateUser(entry.userId, ["entries"]);
 }
 
-/** Call this after a competition's dates change: no invite may outlast `startsAt`. */
-export function endInvitesByStart(
+/** No invite outlasts `startsAt`, and a postponed start offers the capacity that was freed since. */
+export function alignInvitesWithStart(
   context: Context,
   { id, startsAt }: Pick<Competition, "id" | "startsAt">,
 ): void {
   const entryIds = shortenOpenInvites(context.database, id, startsAt);
   if (startsAt <= getInstant(context.clock)) return expireDueInvites(context);
+  for (const sectionId of listWaitlistedSectionIds(context.database, id)) {
+    inviteWaitlistedEntries(context, sectionId);
+  }
   for (const entryId of entryIds) {
     const entry = getEntryById(context, entryId);
     const title = `Less time to accept your place in ${entry.section.name}`;

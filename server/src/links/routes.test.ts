@@ -149,6 +149,18 @@ describe("the shared page", () => {
     expect(await getPage({ day: "2027-07-10" })).toContain("Prizegiving");
   });
 
+  test("links to the row of the competitor on stage", async () => {
+    const { host, itemId, getPage } = await arrangeSchedule();
+
+    await host.client
+      .patch(`/host/schedule-items/${itemId}`)
+      .send({ status: "on_stage" });
+
+    expect(await getPage()).toMatch(
+      new RegExp(`href="#item-${itemId}".*Mia T\\..*id="item-${itemId}"`, "s"),
+    );
+  });
+
   test("strikes through the original time after a delay", async () => {
     const { host, itemId, getPage } = await arrangeSchedule();
     await getPage();

@@ -26,6 +26,8 @@ export interface MailContent {
   action?: MailLink;
   /** Turns this kind of mail off. It must accept a POST, as mail clients send for List-Unsubscribe. */
   footerLink?: MailLink;
+  /** The address that receives a reply, such as the host's. */
+  replyTo?: string;
 }
 
 export function renderMailHtml(

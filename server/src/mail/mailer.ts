@@ -2,6 +2,7 @@ import { createTransport } from "nodemailer";
 
 export interface Mail {
   to: string;
+  replyTo?: string;
   subject: string;
   text: string;
   html: string;

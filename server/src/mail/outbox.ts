@@ -101,6 +101,7 @@ async function attemptDelivery(
   try {
     await context.mailer.send({
       to: row.recipient,
+      replyTo: content.replyTo,
       subject: row.subject,
       text: renderMailText(content),
       html: renderMailHtml(content, context.config.publicUrl),

@@ -7,8 +7,8 @@ import { createToken, hashToken } from "../database/tokens.ts";
 import type { MailContent } from "../mail/content.ts";
 import { enqueueMail, type OutgoingMail } from "../mail/outbox.ts";
 import {
-  findCompetitionName,
   findRecipientEmail,
+  findSender,
   insertMessage,
 } from "./message-repository.ts";
 import { getPreference } from "./preferences.ts";
@@ -87,13 +87,20 @@ export function deliverNotification(
   context.realtime.invalidateUser(userId, ["messages", "notifications"]);
 }
 
-export function createOpenAppLink(
+/** The parts that every email about a competition shares. Empty when `competitionId` is null. */
+export function getCompetitionMailContent(
   context: Context,
-  competitionId: string,
-): MailContent["action"] {
+  competitionId: string | null,
+): Pick<MailContent, "overline" | "action" | "replyTo"> {
+  const sender = findSender(context.database, competitionId);
+  if (!competitionId || !sender) return {};
   return {
-    label: "Open in Sidestage",
-    url: getShareUrl(context, competitionId),
+    overline: sender.competitionName,
+    action: {
+      label: "Open in Sidestage",
+      url: getShareUrl(context, competitionId),
+    },
+    replyTo: sender.hostEmail,
   };
 }
 
@@ -102,18 +109,15 @@ function buildMail(
   { competitionId, title, body, mail = {} }: Notification,
 ): Omit<OutgoingMail, "to"> {
   const { subject, attachment, lifetimeMinutes, ...content } = mail;
-  const competitionName = findCompetitionName(context.database, competitionId);
+  const competitionContent = getCompetitionMailContent(context, competitionId);
   return {
-    subject: subject ?? joinParts([title, competitionName]),
+    subject: subject ?? joinParts([title, competitionContent.overline]),
     attachment,
     lifetimeMinutes,
     content: {
-      overline: competitionName,
+      ...competitionContent,
       heading: title,
       paragraphs: body.split(/\n\s*\n/),
-      action: competitionId
-        ? createOpenAppLink(context, competitionId)
-        : undefined,
       ...content,
     },
   };

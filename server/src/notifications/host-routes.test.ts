@@ -45,6 +45,17 @@ describe("POST /host/competitions/:id/messages", () => {
     ]);
   });
 
+  test("is emailed so that a reply reaches the host", async () => {
+    const { server, host, user, path } = await arrangeEntrant();
+
+    await postJson(host.client, path, MESSAGE);
+
+    const mail = await server.readMail(user.email);
+    expect(
+      mail.find(({ subject }) => subject.startsWith("Parking"))?.replyTo,
+    ).toBe(host.email);
+  });
+
   test("counts an account with two entries once", async () => {
     const { host, section, user, path } = await arrangeEntrant();
     const sibling = await createPerformer(user, { name: "Ana Tane" });

@@ -62,14 +62,15 @@ export function findRecipientEmail(
   )?.email;
 }
 
-export function findCompetitionName(
+export function findSender(
   database: Database,
   competitionId: string | null,
-): string | undefined {
-  return database.get<{ name: string }>(
-    "SELECT name FROM competitions WHERE id = :competitionId",
+): { competitionName: string; hostEmail: string } | undefined {
+  return database.get(
+    `SELECT competitions.name AS competitionName, hosts.email AS hostEmail
+     FROM competitions JOIN hosts ON hosts.id = hostId WHERE competitions.id = :competitionId`,
     { competitionId },
-  )?.name;
+  );
 }
 
 export function findMessage(

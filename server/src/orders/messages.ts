@@ -1,9 +1,9 @@
-import { getPublishedCompetition } from "../competitions/service.ts";
+import { joinParts } from "../common/text.ts";
 import type { Context } from "../context.ts";
 import { createId } from "../database/id.ts";
 import { formatMoney } from "../http/format.ts";
 import { enqueueMail } from "../mail/outbox.ts";
-import { createOpenAppLink } from "../notifications/delivery.ts";
+import { getCompetitionMailContent } from "../notifications/delivery.ts";
 import { notifyUser } from "../notifications/service.ts";
 import { findBuyer, type OrderRecord } from "./repository.ts";
 
@@ -25,14 +25,17 @@ const CONFIRMATION_TEXTS = {
 export function mailConfirmation(context: Context, order: OrderRecord): void {
   const { email } = findBuyer(context.database, order.userId);
   if (!email) return;
-  const competition = getPublishedCompetition(context, order.competitionId);
+  const competitionContent = getCompetitionMailContent(
+    context,
+    order.competitionId,
+  );
   const { heading, nextStep } = CONFIRMATION_TEXTS[order.kind];
   enqueueMail(context, {
     to: email,
     userId: order.userId,
-    subject: `${heading} · ${competition.name}`,
+    subject: joinParts([heading, competitionContent.overline]),
     content: {
-      overline: competition.name,
+      ...competitionContent,
       heading,
       paragraphs: [`${nextStep} Your receipt is under Payments.`],
       facts: [
@@ -47,7 +50,6 @@ export function mailConfirmation(context: Context, order: OrderRecord): void {
           isStrong: true,
         },
       ],
-      action: createOpenAppLink(context, competition.id),
     },
   });
 }

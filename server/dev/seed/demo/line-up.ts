@@ -92,7 +92,7 @@ export async function enterOtherFamilies(
 }
 
 /** A running order that differs between sections, with `ownEntries` next to last. */
-export function orderSectionEntries(
+export function arrangeRunningOrder(
   section: Section,
   otherEntries: Entry[],
   ownEntries: Entry[],

@@ -3,7 +3,7 @@ import type { Section } from "../../../src/competitions/schemas.ts";
 import type { Entry } from "../../../src/entries/schemas.ts";
 import type { scheduleItemInputSchema } from "../../../src/schedule/schemas.ts";
 import type { SeededCompetition } from "../create-competition.ts";
-import { CATEGORIES, orderSectionEntries } from "./line-up.ts";
+import { CATEGORIES, arrangeRunningOrder } from "./line-up.ts";
 import { getSectionByName } from "./orders.ts";
 
 export type ItemDefinition = z.input<typeof scheduleItemInputSchema>;
@@ -66,7 +66,7 @@ export function buildProgramme(
         festival,
         `${style} ${CATEGORIES[categoryIndex]}`,
       );
-      const entries = orderSectionEntries(section, otherEntries, ownEntries);
+      const entries = arrangeRunningOrder(section, otherEntries, ownEntries);
       programme.runningOrders.push({ section, eventDay, entries });
       addItem({ kind: "section", refId: section.id }, 0);
       for (const { id } of entries) {
