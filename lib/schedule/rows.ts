@@ -51,28 +51,36 @@ function buildBlockRows(
   block: Block,
   includedItems: ScheduleItem[],
 ): ScheduleRow[] {
-  const rows = includedItems
-    .filter((item) => item.kind !== "section")
-    .map((item): Pick<ScheduleRow, "key" | "type" | "item"> => ({
-      key: item.id,
-      type: "item",
-      item,
-    }));
-  const heading = block.find((item) => item.kind === "section");
-  if (heading)
-    rows.unshift({ key: heading.id, type: "heading", item: heading });
-  else if (block[0].kind === "competitor") {
-    rows.unshift({
-      key: `heading:${block[0].id}`,
-      type: "heading",
-      item: block[0],
-    });
-  }
-  return rows.map((row, index) => ({
-    ...row,
-    isFirst: index === 0,
-    isLast: index === rows.length - 1,
+  const headingRow = buildHeadingRow(block);
+  const items = includedItems.filter((item) => item.kind !== "section");
+  const itemRows = items.map((item, index): ScheduleRow => ({
+    key: item.id,
+    type: "item",
+    item,
+    isFirst: index === 0 && !headingRow,
+    isLast: index === items.length - 1,
   }));
+  if (!headingRow) return itemRows;
+  return [
+    {
+      ...headingRow,
+      type: "heading",
+      isFirst: true,
+      isLast: items.length === 0,
+    },
+    ...itemRows,
+  ];
+}
+
+function buildHeadingRow(
+  block: Block,
+): Pick<ScheduleRow, "key" | "item"> | null {
+  const heading = block.find((item) => item.kind === "section");
+  if (heading) return { key: heading.id, item: heading };
+  const [firstItem] = block;
+  return firstItem.kind === "competitor"
+    ? { key: `heading:${firstItem.id}`, item: firstItem }
+    : null;
 }
 
 /** The competitors that are not scratched, by section id. */
