@@ -27,7 +27,7 @@ export default function CheckInRow({
       {status.state === "checked_in" && (
         <ListRow
           title="Checked in"
-          subtitle={status.time}
+          subtitle={`Arrived ${status.time}`}
           leading={<IconTile icon="check" tone="success" />}
         />
       )}
@@ -39,28 +39,27 @@ export default function CheckInRow({
         />
       )}
       {status.state === "open" && (
-        <ListRow
-          title="Check-in is open"
-          subtitle={
-            isOnline
-              ? "Tap when you arrive"
-              : "Connect to check in, or see the host’s desk"
-          }
-          leading={<IconTile icon="location" />}
-          action={
-            <Button
-              label="Check in"
-              isCompact
-              isDisabled={!isOnline}
-              isLoading={checkIn.isPending}
-              onPress={checkIn.mutate}
-              style={styles.button}
-            />
-          }
-        />
+        <>
+          <ListRow
+            title="Check-in is open"
+            subtitle="Let the host know when you arrive"
+            leading={<IconTile icon="location" />}
+          />
+          <Button
+            label="Check in"
+            isLoading={checkIn.isPending}
+            disabledReason={
+              isOnline ? null : "Connect to check in, or see the host’s desk."
+            }
+            onPress={checkIn.mutate}
+            style={styles.button}
+          />
+        </>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ button: { marginRight: spacing.sm } });
+const styles = StyleSheet.create({
+  button: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
+});

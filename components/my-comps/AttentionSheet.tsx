@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from "react";
 import EntryTaskSheet from "@/components/entry/EntryTaskSheet";
 import PaymentSheet from "@/components/orders/PaymentSheet";
+import { findMissingMusicItems } from "@/lib/attention/missing-music";
 import { useAttentionItems, type AttentionItem } from "@/lib/attention/queries";
+import { useEntries } from "@/lib/entries/queries";
 import { useRuntime } from "@/lib/runtime";
 import { getUpload } from "@/lib/uploads/entry-upload";
 
@@ -17,16 +19,15 @@ export default function AttentionSheet({
 }): ReactElement {
   const runtime = useRuntime();
   const items = useAttentionItems().data ?? [];
+  const entries = useEntries().data ?? [];
   const [item, setItem] = useState(initialItem);
   if (item.kind === "payment")
     return <PaymentSheet orderId={item.orderId} onClose={onClose} />;
 
-  const otherMusicItems = items
-    .filter((other) => other.kind === "music")
-    .filter(
-      ({ id, entryId }) =>
-        id !== item.id && !getUpload(runtime, { entryId, purpose: "music" }),
-    );
+  const otherMusicItems = findMissingMusicItems(items, entries).filter(
+    ({ id, entryId }) =>
+      id !== item.id && !getUpload(runtime, { entryId, purpose: "music" }),
+  );
   const [nextItem] = otherMusicItems;
   return (
     <EntryTaskSheet

@@ -22,7 +22,11 @@ export default function EntryResultRow({
   return (
     <ListRow
       title="Results"
-      subtitle={entryResult && describeResult(entryResult)}
+      subtitle={
+        entryResult
+          ? describeResult(entryResult)
+          : "Placing, scores and feedback"
+      }
       leading={
         result ? (
           <Medal placing={result.placing} size={36} />

@@ -4,7 +4,7 @@ import Button from "@/components/ui/Button";
 import ScrollContent from "@/components/ui/ScrollContent";
 import Sheet from "@/components/ui/Sheet";
 import Text from "@/components/ui/Text";
-import { formatEntrants } from "@/lib/entries/labels";
+import { formatEntrants, getEntryHeading } from "@/lib/entries/labels";
 import type { Entry } from "@/lib/entries/queries";
 import { joinParts } from "@/lib/text";
 import { useUpload } from "@/lib/uploads/entry-upload";
@@ -31,13 +31,13 @@ export default function FileSheet({
 
   return (
     <Sheet
-      title={`${heading} for ${entry.title ?? formatEntrants(entry)}`}
+      title={`${heading} for ${getEntryHeading(entry)}`}
       overline={entry.competition.name}
       onClose={onClose}
     >
       <ScrollContent>
         <Text color="muted">
-          {joinParts(entry.title && formatEntrants(entry), entry.section.name)}
+          {joinParts(formatEntrants(entry), entry.title && entry.section.name)}
         </Text>
         <FileCard entry={entry} purpose={purpose} />
       </ScrollContent>

@@ -59,7 +59,7 @@ test("says when the stage is running early", () => {
 
   expect(describeUpNext(items, getVenueTimestamp("09:00"))).toEqual([
     "Mia is on at 09:50",
-    "Next on · running 10 min early",
+    "Next to perform · running 10 min early",
   ]);
 });
 

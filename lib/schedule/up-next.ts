@@ -102,7 +102,7 @@ export function getUpNextDetail(
   const position =
     precedingCount > 0
       ? `${precedingCount} to go`
-      : item.kind === "competitor" && "Next on";
+      : item.kind === "competitor" && "Next to perform";
   // The stage is behind a start that has passed, even when the host has not yet moved it.
   const isOverdue = precedingCount > 0 && Date.parse(item.currentStart) < now;
   return joinParts(
