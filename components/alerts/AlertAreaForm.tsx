@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import PermissionPrompt from "@/components/notifications/PermissionPrompt";
+import DiscardChangesGuard from "@/components/profiles/DiscardChangesGuard";
 import ActionBar from "@/components/ui/ActionBar";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
@@ -51,22 +52,28 @@ export default function AlertAreaForm({
   );
   const hasNoChannel =
     channels && !channels.push && !channels.email && !channels.inApp;
-  const [area, setArea] = useState(() =>
+  const [initialArea] = useState(() =>
     createAreaDraft(
       savedArea,
       unit,
       Intl.DateTimeFormat().resolvedOptions().timeZone,
     ),
   );
+  const [area, setArea] = useState(initialArea);
+  const hasChanges = JSON.stringify(area) !== JSON.stringify(initialArea);
   const ModeFields = FIELDS_BY_MODE[area.mode];
+
+  // Leaving waits for the render that disables DiscardChangesGuard.
+  useEffect(() => {
+    if (saveArea.isSuccess) navigateBack();
+  }, [saveArea.isSuccess]);
 
   function changeArea(changes: Partial<AlertArea>): void {
     setArea((currentArea) => ({ ...currentArea, ...changes }));
   }
 
-  function closeWithStatus(storedArea: AlertArea): void {
+  function showStatus(storedArea: AlertArea): void {
     showToast({ message: describeAlertStatus(storedArea, unit) });
-    navigateBack();
   }
 
   return (
@@ -83,8 +90,8 @@ export default function AlertAreaForm({
             title="New competition alerts"
             subtitle={
               area.enabled
-                ? "Hear when one is listed in your area"
-                : "You won’t hear about new listings"
+                ? "For listings in your area"
+                : "You won’t hear about any"
             }
             value={area.enabled}
             onChange={(enabled) => changeArea({ enabled })}
@@ -120,9 +127,10 @@ export default function AlertAreaForm({
               ? describeMissingChoice(area)
               : "You’re offline. Connect to save."
           }
-          onPress={() => saveArea.mutate(area, { onSuccess: closeWithStatus })}
+          onPress={() => saveArea.mutate(area, { onSuccess: showStatus })}
         />
       </ActionBar>
+      <DiscardChangesGuard isEnabled={hasChanges && !saveArea.isSuccess} />
     </>
   );
 }

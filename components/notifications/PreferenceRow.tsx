@@ -33,7 +33,8 @@ const TYPE_DESCRIPTIONS: Record<
   },
   on_stage: {
     title: "On stage",
-    subtitle: "Before your entries and favourites",
+    subtitle:
+      "Before your entries and favourites; email and in-app use the live time",
   },
   new_comp: {
     title: "New competitions",

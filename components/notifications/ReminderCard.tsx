@@ -46,9 +46,8 @@ export default function ReminderCard(): ReactElement {
           onChange={changeLead}
         />
         <Text variant="caption" color="muted">
-          A closed app can be slow to learn of a delay, so we also tell you when
-          your own time moves by 10 minutes or more, and On stage emails and
-          in-app messages always use the live time.
+          While the app is closed, a reminder can miss a delay, so we also
+          message you if your time moves by 10 minutes or more.
         </Text>
       </View>
       {openExactAlarmSettings && (

@@ -111,6 +111,20 @@ test("a region chosen from the Browse pill brings an alert", async ({
   await expect(page.getByRole("tab", { name: /^Inbox, 1/ })).toBeVisible();
 });
 
+test("leaving Alert Setup with an unsaved choice asks first", async ({
+  page,
+  server,
+  openApp,
+}) => {
+  await openApp("/", await createUser(server));
+  await page.getByRole("button", { name: "Alerts off" }).click();
+  await page.getByRole("radio", { name: "Country" }).click();
+
+  await page.getByRole("button", { name: "Back" }).click();
+
+  await expect(page.getByText("Discard your changes?")).toBeVisible();
+});
+
 test("a radius in miles is saved in kilometres", async ({
   page,
   server,
