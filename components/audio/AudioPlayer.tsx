@@ -7,6 +7,7 @@ import Touchable from "@/components/ui/Touchable";
 import { useIsOnline } from "@/lib/api/connectivity";
 import { usePlayback } from "@/lib/audio/playback";
 import {
+  MAX_FIXED_TEXT_SCALE,
   createThemedStyles,
   MIN_TOUCH_SIZE,
   radii,
@@ -90,7 +91,7 @@ function FilePlayer({
           variant="caption"
           color="muted"
           isTabular
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
         >
           {position} / {duration}
         </Text>

@@ -92,5 +92,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "space-between",
+    columnGap: spacing.md,
   },
 });

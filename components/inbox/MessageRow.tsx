@@ -4,6 +4,7 @@ import { View } from "react-native";
 import Badge from "@/components/ui/Badge";
 import IconTile from "@/components/ui/IconTile";
 import Text from "@/components/ui/Text";
+import { useIsLargeText } from "@/lib/accessibility";
 import type { Schemas } from "@/lib/api/types";
 import { useInboxActions } from "@/lib/inbox/queries";
 import { createThemedStyles, fonts, radii, spacing } from "@/lib/theme";
@@ -20,6 +21,7 @@ export default function MessageRow({
   sentLabel,
 }: MessageRowProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { setRead, deleteMessage } = useInboxActions();
   const { icon, tone, label } = MESSAGE_TYPE_APPEARANCE[message.type];
   const source = message.competitionName ?? label;
@@ -48,7 +50,7 @@ export default function MessageRow({
       }}
     >
       <View style={styles.row}>
-        <IconTile icon={icon} tone={tone} />
+        {!isLargeText && <IconTile icon={icon} tone={tone} />}
         <View style={styles.text}>
           <View style={styles.line}>
             <Text
@@ -70,7 +72,7 @@ export default function MessageRow({
           <View style={styles.line}>
             <Text
               variant="bodyStrong"
-              numberOfLines={2}
+              numberOfLines={isLargeText ? 4 : 2}
               style={[styles.fill, message.read && styles.readTitle]}
             >
               {message.title}

@@ -32,11 +32,7 @@ export default function CountdownCard({
           {overline}
         </Text>
         <View style={styles.countdown}>
-          <Text
-            variant="display"
-            color="onHighlight"
-            maxFontSizeMultiplier={1.4}
-          >
+          <Text variant="display" color="onHighlight">
             {headline}
           </Text>
           <Text variant="subheading" color="onHighlight">

@@ -8,12 +8,15 @@ import SearchField from "@/components/ui/SearchField";
 import SegmentedControl from "@/components/ui/SegmentedControl";
 import Sheet from "@/components/ui/Sheet";
 import Text from "@/components/ui/Text";
+import { useIsLargeText } from "@/lib/accessibility";
 import type { Schemas } from "@/lib/api/types";
 import { searchProfiles, sortProfiles } from "@/lib/profiles/profile-list";
 import { getFirstName } from "@/lib/text";
 import { spacing } from "@/lib/theme";
 
 const MAX_SEGMENT_COUNT = 4;
+/** The characters that fit in all segments together, at a width of 320. */
+const MAX_TOTAL_LABEL_LENGTH = 26;
 const EVERYONE = { value: null, label: "Everyone" };
 
 interface ProfileSelectorProps {
@@ -30,6 +33,7 @@ export default function ProfileSelector({
   onChange,
 }: ProfileSelectorProps): ReactElement | null {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   if (profiles.length < 2) return null;
 
   const segments = [
@@ -39,9 +43,13 @@ export default function ProfileSelector({
       label: kind === "group" ? name : getFirstName(name),
     })),
   ];
-  const hasDistinctLabels =
-    new Set(segments.map(({ label }) => label)).size === segments.length;
-  if (segments.length <= MAX_SEGMENT_COUNT && hasDistinctLabels) {
+  const labels = segments.map(({ label }) => label);
+  const canUseSegments =
+    !isLargeText &&
+    labels.length <= MAX_SEGMENT_COUNT &&
+    labels.join("").length <= MAX_TOTAL_LABEL_LENGTH &&
+    new Set(labels).size === labels.length;
+  if (canUseSegments) {
     return (
       <SegmentedControl<string | null>
         label="Whose season"

@@ -77,7 +77,7 @@ export default function PlacingList({
       {sections.length > 0 && !sectionId && (
         <View style={styles.search}>
           <SearchField
-            label="Search names and sections"
+            label="Name or section"
             value={searchText}
             onChangeText={setSearchText}
           />

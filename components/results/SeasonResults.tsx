@@ -7,7 +7,7 @@ import Text from "@/components/ui/Text";
 import { filterByProfile } from "@/lib/my-comps/season";
 import { formatStanding } from "@/lib/results/labels";
 import { useResultSummaries, type ResultSummary } from "@/lib/results/queries";
-import { spacing } from "@/lib/theme";
+import { MAX_FIXED_TEXT_SCALE, spacing } from "@/lib/theme";
 import ResultSummaryRow from "./ResultSummaryRow";
 
 const INITIAL_ROW_COUNT = 4;
@@ -44,7 +44,12 @@ function SeasonTotals({
             <Text variant="headline" isTabular>
               {count}
             </Text>
-            <Text variant="overline" color="muted" isCentered>
+            <Text
+              variant="overline"
+              color="muted"
+              isCentered
+              maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+            >
               {count === 1 ? singular : `${singular}s`}
             </Text>
           </View>

@@ -5,6 +5,7 @@ import Icon, { type IconName } from "@/components/ui/Icon";
 import IconTile from "@/components/ui/IconTile";
 import Text from "@/components/ui/Text";
 import Touchable from "@/components/ui/Touchable";
+import { useIsLargeText } from "@/lib/accessibility";
 import {
   formatPlacing,
   formatStanding,
@@ -23,7 +24,7 @@ interface StandingRowProps {
   onPress?(): void;
 }
 
-function Distinction({
+function DetailLine({
   icon,
   color,
   label,
@@ -33,8 +34,8 @@ function Distinction({
   label: string;
 }): ReactElement {
   return (
-    <View style={styles.distinction}>
-      <View style={styles.distinctionIcon}>
+    <View style={styles.detailLine}>
+      <View style={styles.detailIcon}>
         <Icon name={icon} color={color} size={16} />
       </View>
       <Text variant="label" color={color} style={styles.text}>
@@ -65,6 +66,8 @@ export default function StandingRow({
     isOwn && "Yours",
   );
 
+  const isLargeText = useIsLargeText();
+  const badge = isOwn && <Badge label="Yours" tone="solid" />;
   const content = (
     <>
       {formatStanding(standing) ? (
@@ -80,25 +83,26 @@ export default function StandingRow({
           </Text>
         ) : null}
         {isTied && (
-          <Distinction
+          <DetailLine
             icon="group"
             color="muted"
             label={formatPlacing({ placing, placingLabel: null, isTied })}
           />
         )}
         {placingLabel !== null && (
-          <Distinction icon="star" color="success" label={placingLabel} />
+          <DetailLine icon="star" color="success" label={placingLabel} />
         )}
         {awards.map(({ name, special }, index) => (
-          <Distinction
+          <DetailLine
             key={index}
             label={name}
             icon={special ? "award" : "trophy"}
             color={special ? "warning" : "accent"}
           />
         ))}
+        {isLargeText && <View style={styles.detailLine}>{badge}</View>}
       </View>
-      {isOwn && <Badge label="Yours" tone="solid" />}
+      {!isLargeText && badge}
       {onPress && !isOwn && (
         <Icon name="chevronRight" color="muted" size={18} />
       )}
@@ -133,6 +137,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1, gap: 1 },
-  distinction: { flexDirection: "row", gap: spacing.xs, paddingTop: 2 },
-  distinctionIcon: { paddingTop: 1 },
+  detailLine: { flexDirection: "row", gap: spacing.xs, paddingTop: 2 },
+  detailIcon: { paddingTop: 1 },
 });

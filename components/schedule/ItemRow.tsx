@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
-import Badge from "@/components/ui/Badge";
 import HeartButton from "@/components/ui/HeartButton";
 import Icon from "@/components/ui/Icon";
 import Text from "@/components/ui/Text";
@@ -15,6 +14,7 @@ import { joinParts } from "@/lib/text";
 import { createThemedStyles, spacing } from "@/lib/theme";
 import ItemTime from "./ItemTime";
 import RowFrame, { type RowPosition } from "./RowFrame";
+import RowLayout from "./RowLayout";
 
 /** Primitives and stable references only, so that a row renders again only when it changes. */
 interface ItemRowProps extends RowPosition {
@@ -45,7 +45,7 @@ function ItemRow({
     ownEntry && item.entryId ? formatEntrants(ownEntry) : getItemName(item);
   const title = joinParts(item.competitorNumber, name);
   const subtitle = joinParts(describeItem(item), location);
-  const isOver = item.status === "finished" || item.status === "cancelled";
+  const hasEnded = item.status === "finished" || item.status === "cancelled";
   const label = [
     title,
     subtitle,
@@ -57,31 +57,31 @@ function ItemRow({
     .join(", ");
 
   const content = (
-    <>
-      <ItemTime item={item} timeZone={timeZone} isCurrent={isCurrent} />
-      <View style={styles.text}>
-        <Text
-          variant="bodyStrong"
-          color={isOver ? "muted" : "text"}
-          style={item.status === "cancelled" && styles.struck}
-        >
-          {title}
+    <RowLayout
+      time={<ItemTime item={item} timeZone={timeZone} isCurrent={isCurrent} />}
+      isOwn={ownEntry !== undefined}
+    >
+      <Text
+        variant="bodyStrong"
+        color={hasEnded ? "muted" : "text"}
+        style={item.status === "cancelled" && styles.struck}
+      >
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" color="muted">
+          {subtitle}
         </Text>
-        {subtitle ? (
-          <Text variant="caption" color="muted">
-            {subtitle}
+      ) : null}
+      {warning ? (
+        <View style={styles.warning}>
+          <Icon name="warning" color="warning" size={16} />
+          <Text variant="label" color="warning" style={styles.text}>
+            {warning}
           </Text>
-        ) : null}
-        {warning ? (
-          <View style={styles.warning}>
-            <Icon name="warning" color="warning" size={16} />
-            <Text variant="label" color="warning" style={styles.text}>
-              {warning}
-            </Text>
-          </View>
-        ) : null}
-      </View>
-    </>
+        </View>
+      ) : null}
+    </RowLayout>
   );
 
   if (ownEntry) {
@@ -93,7 +93,6 @@ function ItemRow({
           style={[styles.content, styles.own]}
         >
           {content}
-          <Badge label="Yours" tone="solid" />
         </Touchable>
       </RowFrame>
     );

@@ -2,9 +2,10 @@ import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Badge from "@/components/ui/Badge";
 import Text from "@/components/ui/Text";
+import { useIsLargeText } from "@/lib/accessibility";
 import { getDelayMinutes, type ScheduleItem } from "@/lib/schedule/items";
 import { formatOriginalStart } from "@/lib/schedule/labels";
-import { spacing } from "@/lib/theme";
+import { MAX_FIXED_TEXT_SCALE, spacing } from "@/lib/theme";
 import { formatClockTime } from "@/lib/time";
 import ChangeHighlight from "./ChangeHighlight";
 
@@ -12,7 +13,6 @@ import ChangeHighlight from "./ChangeHighlight";
 const COLUMN_WIDTH = 88;
 const STACKED_COLUMN_WIDTH = 72;
 const MIN_SIDE_BY_SIDE_WIDTH = 350;
-const MAX_FONT_SCALE = 1.4;
 
 interface ItemTimeProps {
   item: ScheduleItem;
@@ -30,18 +30,16 @@ export default function ItemTime({
     width / fontScale < MIN_SIDE_BY_SIDE_WIDTH
       ? STACKED_COLUMN_WIDTH
       : COLUMN_WIDTH;
+  const columnStyle = {
+    minWidth: columnWidth,
+    maxWidth: columnWidth * Math.min(fontScale, MAX_FIXED_TEXT_SCALE),
+  };
+  // At large text the times have a line of their own.
+  const isLargeText = useIsLargeText();
   const isOnStage = isCurrent && item.status === "on_stage";
 
   return (
-    <View
-      style={[
-        styles.column,
-        {
-          minWidth: columnWidth,
-          maxWidth: columnWidth * Math.min(fontScale, MAX_FONT_SCALE),
-        },
-      ]}
-    >
+    <View style={[styles.column, !isLargeText && columnStyle]}>
       <ChangeHighlight itemId={item.id} value={item.currentStart} />
       {isOnStage ? (
         <Badge
@@ -56,7 +54,10 @@ export default function ItemTime({
 }
 
 function Times({ item, timeZone, isCurrent }: ItemTimeProps): ReactElement {
-  const textProps = { isTabular: true, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  const textProps = {
+    isTabular: true,
+    maxFontSizeMultiplier: MAX_FIXED_TEXT_SCALE,
+  };
   if (item.status === "cancelled") {
     return (
       <Text {...textProps} variant="label" color="muted">

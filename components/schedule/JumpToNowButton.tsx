@@ -3,6 +3,7 @@ import Icon from "@/components/ui/Icon";
 import Text from "@/components/ui/Text";
 import Touchable from "@/components/ui/Touchable";
 import {
+  MAX_FIXED_TEXT_SCALE,
   createThemedStyles,
   MIN_TOUCH_SIZE,
   radii,
@@ -25,7 +26,11 @@ export default function JumpToNowButton({
       style={styles.button}
     >
       <Icon name="jumpToNow" color="onAccent" size={18} />
-      <Text variant="label" color="onAccent" maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="label"
+        color="onAccent"
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+      >
         Jump to now
       </Text>
     </Touchable>

@@ -3,7 +3,12 @@ import { View } from "react-native";
 import Text from "@/components/ui/Text";
 import type { ScheduleItem } from "@/lib/schedule/items";
 import { joinParts } from "@/lib/text";
-import { createThemedStyles, radii, spacing } from "@/lib/theme";
+import {
+  MAX_FIXED_TEXT_SCALE,
+  createThemedStyles,
+  radii,
+  spacing,
+} from "@/lib/theme";
 import { MIN_ROW_HEIGHT } from "./RowFrame";
 
 interface SectionCaptionProps {
@@ -21,7 +26,10 @@ export default function SectionCaption({
     item.sectionNumber && `Section ${item.sectionNumber}`,
     location,
   );
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+  const textProps = {
+    numberOfLines: 1,
+    maxFontSizeMultiplier: MAX_FIXED_TEXT_SCALE,
+  };
   return (
     <View aria-hidden style={styles.backdrop}>
       <View style={styles.caption}>

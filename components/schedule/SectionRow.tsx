@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
-import Badge from "@/components/ui/Badge";
 import HeartButton from "@/components/ui/HeartButton";
 import Text from "@/components/ui/Text";
 import type { ScheduleItem } from "@/lib/schedule/items";
@@ -9,6 +8,7 @@ import { formatCount, joinParts } from "@/lib/text";
 import { createThemedStyles, spacing } from "@/lib/theme";
 import ItemTime from "./ItemTime";
 import RowFrame, { type RowPosition } from "./RowFrame";
+import RowLayout from "./RowLayout";
 
 interface SectionRowProps extends RowPosition {
   /** The section's heading, or its first competitor where the host wrote none. */
@@ -54,10 +54,14 @@ function SectionRow({
   return (
     <RowFrame {...position} style={styles.row}>
       <View accessible role="heading" aria-label={label} style={styles.content}>
-        {hasTime && (
-          <ItemTime item={item} timeZone={timeZone} isCurrent={isCurrent} />
-        )}
-        <View style={styles.text}>
+        <RowLayout
+          time={
+            hasTime && (
+              <ItemTime item={item} timeZone={timeZone} isCurrent={isCurrent} />
+            )
+          }
+          isOwn={isOwn}
+        >
           {overline ? (
             <Text variant="overline" color="accent">
               {overline}
@@ -69,8 +73,7 @@ function SectionRow({
               {location}
             </Text>
           ) : null}
-        </View>
-        {isOwn && <Badge label="Yours" tone="solid" />}
+        </RowLayout>
       </View>
       <HeartButton
         subject={name}
@@ -94,5 +97,4 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: spacing.md,
     paddingVertical: spacing.sm + 2,
   },
-  text: { flex: 1, gap: 1 },
 }));

@@ -7,7 +7,13 @@ import { useIsOnline } from "@/lib/api/connectivity";
 import { describeError } from "@/lib/api/error-messages";
 import type { Schemas } from "@/lib/api/types";
 import { useNow } from "@/lib/clock";
-import { createThemedStyles, radii, spacing, useColors } from "@/lib/theme";
+import {
+  MAX_FIXED_TEXT_SCALE,
+  createThemedStyles,
+  radii,
+  spacing,
+  useColors,
+} from "@/lib/theme";
 import { formatMinutesAndSeconds } from "@/lib/time";
 import { usePairingCode } from "@/lib/uploads/queries";
 
@@ -75,7 +81,11 @@ function PairingCode({
       >
         {characters.map((character, index) => (
           <View key={index} style={styles.cell}>
-            <Text variant="title" color="accent" maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="title"
+              color="accent"
+              maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+            >
               {character}
             </Text>
           </View>

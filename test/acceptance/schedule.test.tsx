@@ -139,7 +139,9 @@ test("My Schedule Only keeps own entries and a favourited competitor", async () 
   await pressControl("Favourite Ruby C.", "checkbox");
   await pressControl("My Schedule Only", "checkbox");
 
-  await waitFor(() => expect(screen.queryByText("Aria P.")).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText("Aria P.")).not.toBeOnTheScreen(),
+  );
   expect(screen.getByText("Ruby C.")).toBeOnTheScreen();
   expect(screen.getByText("Mia Tane")).toBeOnTheScreen();
 });

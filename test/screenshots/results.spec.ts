@@ -24,22 +24,31 @@ test("the demo family's results", async ({ page, server, openApp }) => {
   const findResult = (title: string) =>
     items.find((item) => item.title === title);
 
-  await openApp(`/entries/${findResult("River Song").entryId}/results`, user);
+  await openApp(
+    `/(my-comps)/entries/${findResult("River Song").entryId}/results`,
+    user,
+  );
   await captureText(page, "1st place", "winner");
   await captureText(page, "See this section’s placings", "judges");
   await page.getByText("See this section’s placings").click();
   await captureText(page, "Show all sections", "section-placings");
   await page.getByText("Show all sections").click();
   await captureText(page, "Your results", "placings");
-  await page.getByLabel("Search names and sections").fill("xylophone");
+  await page.getByLabel("Name or section").fill("xylophone");
   await captureText(page, "No placings match", "placings-no-match");
 
-  await openApp(`/entries/${findResult("City Lights").entryId}/results`, user);
+  await openApp(
+    `/(my-comps)/entries/${findResult("City Lights").entryId}/results`,
+    user,
+  );
   await captureText(page, "Highly Commended", "commended");
-  await openApp(`/entries/${findResult("Showstopper").entryId}/results`, user);
+  await openApp(
+    `/(my-comps)/entries/${findResult("Showstopper").entryId}/results`,
+    user,
+  );
   await captureText(page, "Well done", "unplaced");
   await openApp(
-    `/competitions/${findResult("Two Tides").competitionId}/results`,
+    `/(browse)/competitions/${findResult("Two Tides").competitionId}/results`,
   );
   await captureText(page, "Section 1", "placings-guest");
 });
@@ -53,7 +62,7 @@ test("results in My Comps and Entry Detail", async ({
   const { items } = await user.client.get("/results");
   await openApp("/my-comps", user);
   await captureText(page, "Show more results", "season");
-  await openApp(`/entries/${items[0].entryId}`, user);
+  await openApp(`/(my-comps)/entries/${items[0].entryId}`, user);
   await captureText(page, /1st place/, "entry-row");
 });
 

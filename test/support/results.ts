@@ -34,8 +34,8 @@ export async function arrangeJudgedEntry(
   });
   return {
     user,
-    resultUrl: `/entries/${entry.id}/results`,
-    placingsUrl: `/competitions/${competition.id}/results`,
+    resultUrl: `/(my-comps)/entries/${entry.id}/results`,
+    placingsUrl: `/(browse)/competitions/${competition.id}/results`,
     editResult: (changes: object) =>
       host.patch(`/host/entries/${entry.id}/result`, changes),
     releaseSection: () =>
