@@ -21,6 +21,7 @@ function createProject(platform, testMatch) {
       ...preset.transformIgnorePatterns,
       ...PRECOMPILED_PATTERNS,
     ],
+    globalSetup: "<rootDir>/test/support/global-setup.ts",
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/test/acceptance/support/setup.ts"],
   };

@@ -13,6 +13,7 @@ function findChromium(): string {
 }
 
 export default defineConfig({
+  globalSetup: "./test/support/global-setup.ts",
   timeout: 300_000,
   expect: { timeout: 15_000 },
   reporter: "list",

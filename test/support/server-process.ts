@@ -4,13 +4,10 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-const SERVER_DIRECTORY = path.resolve(__dirname, "../../server");
-
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
 async function spawnServer(environment: Record<string, string>) {
-  const child = spawn(process.execPath, ["--import", "tsx", "dev/main.ts"], {
-    cwd: SERVER_DIRECTORY,
+  const child = spawn(process.execPath, [process.env.DEV_SERVER_ENTRY], {
     env: { ...process.env, PUBLIC_HOSTNAME: "127.0.0.1", ...environment },
     // The server stops when the IPC channel closes, so a killed test run leaves no process behind.
     stdio: ["ignore", "pipe", "inherit", "ipc"],
@@ -28,7 +25,7 @@ async function spawnServer(environment: Record<string, string>) {
   return { child, url };
 }
 
-/** Runs the real dev server as a child process on loopback, with its own database. */
+/** Runs the dev server that global-setup.ts built, as a child process on loopback, with its own database. */
 export async function startServerProcess({ hasDemoData = false } = {}) {
   const dataDirectory = mkdtempSync(path.join(tmpdir(), "sidestage-"));
   const environment = {
