@@ -143,6 +143,7 @@ main,
   gap: 8px;
   padding-block: 32px;
   text-align: center;
+  text-wrap: balance;
 }
 .outcome .icon {
   width: 64px;

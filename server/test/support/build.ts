@@ -2,8 +2,8 @@ import { execFile } from "node:child_process";
 import { symlinkSync } from "node:fs";
 import path from "node:path";
 import { promisify } from "node:util";
+import { SERVER_DIRECTORY } from "../../bench/support/child-server.ts";
 
-const SERVER_DIRECTORY = path.join(import.meta.dirname, "../..");
 const DEPLOYED_NAMES = [
   "package.json",
   "node_modules",
