@@ -4,7 +4,7 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 /** Published as CommonJS, so Babel would spend a third of a cold run on them for nothing. */
 const PRECOMPILED_PATTERNS = [
   "/node_modules/expo-router/build/",
-  "/node_modules/react-native-(gesture-handler|screens|svg)/lib/commonjs/",
+  "/node_modules/react-native-(gesture-handler|screens|svg)/lib/commonjs/.*\\.js$",
 ];
 
 function createProject(platform, testMatch) {
