@@ -17,6 +17,7 @@ import { useIsSheetOpen } from "@/lib/open-sheets";
 import { useRuntime } from "@/lib/runtime";
 import { createThemedStyles } from "@/lib/theme";
 import AppSync from "./AppSync";
+import NavigationTheme from "./NavigationTheme";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -47,7 +48,9 @@ export default function RootLayout(): ReactElement | null {
           <KeyboardProvider>
             <StatusBar style="auto" />
             <Host>
-              <RootStack />
+              <NavigationTheme>
+                <RootStack />
+              </NavigationTheme>
             </Host>
             <Toast />
             <AppSync />
@@ -67,7 +70,7 @@ function RootStack(): ReactElement {
       aria-hidden={useIsSheetOpen()}
       style={styles.page}
     >
-      <Stack screenOptions={{ headerShown: false, contentStyle: styles.page }}>
+      <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen
           name="sign-in"
