@@ -101,6 +101,6 @@ const styles = StyleSheet.create({
   text: { flexGrow: 1, flexBasis: 0, minWidth: 0, gap: 1 },
   // An icon or a switch still fits beside the text, and a price or a badge moves below it.
   wrappingBody: { flexWrap: "wrap", rowGap: spacing.xs },
-  wideText: { flexBasis: "66%" },
+  wideText: { flexBasis: "74%" },
   action: { paddingRight: spacing.sm },
 });
