@@ -11,6 +11,7 @@ import type { Schemas } from "@/lib/api/types";
 import { useCompetition } from "@/lib/competitions/queries";
 import { useIsScheduleLive, useSchedule } from "@/lib/schedule/hooks";
 import { joinParts } from "@/lib/text";
+import { MAX_FIXED_TEXT_SCALE } from "@/lib/theme";
 import { formatDateRange } from "@/lib/time";
 import ExportSheet from "./ExportSheet";
 import ScheduleContent from "./ScheduleContent";
@@ -45,7 +46,11 @@ export default function CompetitionSchedule({
         competition && (
           <>
             {isShownLive && (
-              <Text variant="badge" color="success">
+              <Text
+                variant="badge"
+                color="success"
+                maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+              >
                 ● Live
               </Text>
             )}

@@ -1,14 +1,8 @@
-import { useState, type ReactElement } from "react";
-import CardList from "@/components/ui/CardList";
+import type { ReactElement } from "react";
 import Icon from "@/components/ui/Icon";
-import ListRow from "@/components/ui/ListRow";
-import ScrollContent from "@/components/ui/ScrollContent";
-import SectionHeading from "@/components/ui/SectionHeading";
-import Sheet from "@/components/ui/Sheet";
 import Text from "@/components/ui/Text";
 import Touchable from "@/components/ui/Touchable";
 import { describeConflict, type Conflict } from "@/lib/schedule/conflicts";
-import type { ScheduleItem } from "@/lib/schedule/items";
 import { joinParts } from "@/lib/text";
 import {
   createThemedStyles,
@@ -22,17 +16,16 @@ interface ConflictWarningProps {
   /** In order of start. */
   conflicts: Conflict[];
   timeZone: string;
-  onSelectItem(item: ScheduleItem): void;
+  onPress(): void;
 }
 
-/** States the next conflict, and opens a sheet with them all. */
+/** States the next conflict, and counts the later ones. */
 export default function ConflictWarning({
   conflicts,
   timeZone,
-  onSelectItem,
+  onPress,
 }: ConflictWarningProps): ReactElement | null {
   const styles = useStyles();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [nextConflict, ...laterConflicts] = conflicts;
   if (!nextConflict) return null;
 
@@ -43,77 +36,18 @@ export default function ConflictWarning({
     laterConflicts.length > 0 && `${laterConflicts.length} more`,
   );
 
-  function selectItem(item: ScheduleItem): void {
-    setIsSheetOpen(false);
-    onSelectItem(item);
-  }
-
   return (
-    <>
-      <Touchable
-        aria-label={summary}
-        onPress={() => setIsSheetOpen(true)}
-        style={styles.warning}
-      >
-        <Icon name="warning" color="warning" size={18} />
-        <Text variant="label" color="warning" style={styles.summary}>
-          {summary}
-        </Text>
-        <Icon name="chevronRight" color="warning" size={16} />
-      </Touchable>
-      {isSheetOpen && (
-        <Sheet
-          title="Clashes and quick changes"
-          onClose={() => setIsSheetOpen(false)}
-        >
-          <ScrollContent>
-            <Text color="muted">
-              Tell the host or stage manager early. They can often change the
-              running order.
-            </Text>
-            {conflicts.map((conflict) => (
-              <ConflictCard
-                key={conflict.first.id + conflict.second.id}
-                conflict={conflict}
-                timeZone={timeZone}
-                onSelectItem={selectItem}
-              />
-            ))}
-          </ScrollContent>
-        </Sheet>
-      )}
-    </>
-  );
-}
-
-function ConflictCard({
-  conflict,
-  timeZone,
-  onSelectItem,
-}: Omit<ConflictWarningProps, "conflicts"> & {
-  conflict: Conflict;
-}): ReactElement {
-  return (
-    <>
-      <SectionHeading title={describeConflict(conflict)} />
-      <CardList>
-        {[conflict.first, conflict.second].map((item) => (
-          <ListRow
-            key={item.id}
-            title={joinParts(
-              formatClockTime(item.currentStart, timeZone),
-              item.sectionName,
-            )}
-            subtitle={joinParts(
-              item.kind === "rehearsal" && "Rehearsal",
-              formatDate(item.eventDay, "EEE d MMM"),
-              item.stageName,
-            )}
-            onPress={() => onSelectItem(item)}
-          />
-        ))}
-      </CardList>
-    </>
+    <Touchable
+      aria-label={summary}
+      onPress={() => onPress()}
+      style={styles.warning}
+    >
+      <Icon name="warning" color="warning" size={18} />
+      <Text variant="label" color="warning" style={styles.summary}>
+        {summary}
+      </Text>
+      <Icon name="chevronRight" color="warning" size={16} />
+    </Touchable>
   );
 }
 

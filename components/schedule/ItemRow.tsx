@@ -127,7 +127,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignSelf: "stretch",
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.sm,
     paddingLeft: spacing.md,
     paddingVertical: spacing.sm,
   },

@@ -18,33 +18,27 @@ export default function RowLayout({
   children,
 }: RowLayoutProps): ReactElement {
   const badge = isOwn && <Badge label="Yours" tone="solid" />;
-  if (useIsLargeText()) {
-    return (
-      <View style={styles.text}>
-        <View style={styles.topLine}>
-          {time}
-          {badge}
-        </View>
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={[styles.row, isLargeText && styles.wrappingRow]}>
+      {time}
+      {isLargeText && badge}
+      <View style={isLargeText ? styles.fullWidthText : styles.text}>
         {children}
       </View>
-    );
-  }
-  return (
-    <>
-      {time}
-      <View style={styles.text}>{children}</View>
-      {badge}
-    </>
+      {!isLargeText && badge}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1 },
-  topLine: {
+  row: {
+    flex: 1,
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
     columnGap: spacing.sm,
   },
+  wrappingRow: { flexWrap: "wrap", justifyContent: "space-between" },
+  text: { flex: 1 },
+  fullWidthText: { width: "100%" },
 });

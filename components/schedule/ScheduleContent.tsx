@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useNow } from "@/lib/clock";
 import { describeConflict } from "@/lib/schedule/conflicts";
@@ -12,6 +12,7 @@ import { joinParts } from "@/lib/text";
 import { spacing } from "@/lib/theme";
 import { formatDate } from "@/lib/time";
 import CompetitorsSheet from "./CompetitorsSheet";
+import ConflictsSheet from "./ConflictsSheet";
 import ConflictWarning from "./ConflictWarning";
 import ItemRow from "./ItemRow";
 import NoRowsState from "./NoRowsState";
@@ -40,6 +41,7 @@ export default function ScheduleContent({
   const overview = useScheduleOverview(items, timeZone, now);
   const following = useFollowActions();
   const view = useScheduleView(items, overview, following.followedIds);
+  const [isConflictsSheetOpen, setIsConflictsSheetOpen] = useState(false);
   const { upNext, conflicts, ownEntries, position, stageNames } = overview;
   const { filters } = view;
   const isSearching = filters.searchText !== null;
@@ -110,7 +112,7 @@ export default function ScheduleContent({
       <ConflictWarning
         conflicts={conflicts}
         timeZone={timeZone}
-        onSelectItem={view.revealItem}
+        onPress={() => setIsConflictsSheetOpen(true)}
       />
     </View>
   ) : null;
@@ -146,6 +148,14 @@ export default function ScheduleContent({
           <NoRowsState filters={filters} onChange={view.changeFilters} />
         }
       />
+      {isConflictsSheetOpen && (
+        <ConflictsSheet
+          conflicts={conflicts}
+          timeZone={timeZone}
+          onSelectItem={view.revealItem}
+          onClose={() => setIsConflictsSheetOpen(false)}
+        />
+      )}
       {following.sharedItem && (
         <CompetitorsSheet
           item={following.sharedItem}

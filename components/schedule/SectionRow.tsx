@@ -93,7 +93,6 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.sm,
     paddingLeft: spacing.md,
     paddingVertical: spacing.sm + 2,
   },

@@ -45,7 +45,7 @@ export default function UpNextCard({
         onPress={() => onPress()}
         style={styles.summary}
       >
-        <Text variant="overline" color="onHighlightMuted" numberOfLines={1}>
+        <Text variant="overline" color="onHighlightMuted">
           {overline}
         </Text>
         <Text variant="title" color="onHighlight">

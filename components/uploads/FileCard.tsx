@@ -6,7 +6,7 @@ import { useNow } from "@/lib/clock";
 import type { Entry } from "@/lib/entries/queries";
 import { canPrepare } from "@/lib/entries/readiness";
 import { spacing } from "@/lib/theme";
-import { useUpload } from "@/lib/uploads/entry-upload";
+import { useFileSlot } from "@/lib/uploads/queries";
 import { FILE_SLOTS, type SlotPurpose } from "@/lib/uploads/slots";
 import AttachedFile from "./AttachedFile";
 import FileActions from "./FileActions";
@@ -21,8 +21,7 @@ export default function FileCard({
   entry: Entry;
   purpose: SlotPurpose;
 }): ReactElement {
-  const file = entry[FILE_SLOTS[purpose].fileField];
-  const upload = useUpload({ entryId: entry.id, purpose });
+  const { file, upload } = useFileSlot({ entryId: entry.id, purpose });
   const canChange = canPrepare(entry, useNow());
   // Holding the id closes the sources when the replacement arrives, from wherever it comes.
   const [replacedFileId, setReplacedFileId] = useState<string | null>(null);

@@ -7,7 +7,7 @@ import Text from "@/components/ui/Text";
 import { formatEntrants, getEntryHeading } from "@/lib/entries/labels";
 import type { Entry } from "@/lib/entries/queries";
 import { joinParts } from "@/lib/text";
-import { useUpload } from "@/lib/uploads/entry-upload";
+import { useFileSlot } from "@/lib/uploads/queries";
 import { FILE_SLOTS, type SlotPurpose } from "@/lib/uploads/slots";
 import FileCard from "./FileCard";
 
@@ -25,8 +25,8 @@ export default function FileSheet({
   remainingTracks,
   onClose,
 }: FileSheetProps): ReactElement {
-  const { heading, fileField } = FILE_SLOTS[purpose];
-  const upload = useUpload({ entryId: entry.id, purpose });
+  const { heading } = FILE_SLOTS[purpose];
+  const { file, upload } = useFileSlot({ entryId: entry.id, purpose });
   const isUploading = upload?.error === null;
 
   return (
@@ -41,12 +41,11 @@ export default function FileSheet({
         </Text>
         <FileCard entry={entry} purpose={purpose} />
       </ScrollContent>
-      {(isUploading || entry[fileField]) && (
+      {(isUploading || file) && (
         <ActionBar>
           {remainingTracks && (
             <Button
               label={`Next track (${remainingTracks.count} to go)`}
-              icon="music"
               onPress={remainingTracks.onNext}
             />
           )}

@@ -26,7 +26,10 @@ export function findUpNext(
   ownEntries: OwnEntries,
   now: number,
 ): UpNext | null {
-  const candidates = stageDays.flatMap((stageDay) => {
+  const ownStageDays = stageDays.filter(({ items }) =>
+    items.some(({ id }) => ownEntries.has(id)),
+  );
+  const candidates = ownStageDays.flatMap((stageDay) => {
     const { remaining } = getStageProgress(stageDay, now);
     const item = stageDay.items.find(
       (candidate) =>

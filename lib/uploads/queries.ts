@@ -8,11 +8,26 @@ import { atom, useAtom } from "jotai";
 import { readResponse } from "@/lib/api/client";
 import { describeError } from "@/lib/api/error-messages";
 import type { Schemas } from "@/lib/api/types";
-import { editEntry } from "@/lib/entries/queries";
+import { editEntry, useEntry } from "@/lib/entries/queries";
 import { useApi, useRuntime } from "@/lib/runtime";
 import { useShowToast } from "@/lib/toast";
-import type { UploadTarget } from "./entry-upload";
+import { useUpload, type Upload, type UploadTarget } from "./entry-upload";
 import { FILE_SLOTS, type SlotPurpose } from "./slots";
+
+/**
+ * Reads the attached file in the same render as the upload. An `entry` prop arrives a render after
+ * the upload ends, which would show an empty slot in between.
+ */
+export function useFileSlot(target: UploadTarget): {
+  file: Schemas["EntryFile"] | null;
+  upload: Upload | undefined;
+} {
+  const entry = useEntry(target.entryId).data;
+  return {
+    file: entry?.[FILE_SLOTS[target.purpose].fileField] ?? null,
+    upload: useUpload(target),
+  };
+}
 
 export function useEarlierUploads(
   purpose: SlotPurpose,

@@ -143,6 +143,17 @@ test("Entry Detail and its music", async ({
   await captureText(page, "Connect to upload", "entry-offline");
 });
 
+test("music that is late and too long", async ({ page, server, openApp }) => {
+  const { user } = await arrangeSolo(server, {
+    competition: { musicDueAt: getInstantInDays(-1) },
+    section: { requiresMusic: true, timeLimitSeconds: 1 },
+  });
+  await openApp("/my-comps", user);
+  await clickButton(page, "Add Mia’s music");
+  await chooseFile(page, "Choose from this phone", "audio/pcm.wav");
+  await captureText(page, "over the time limit", "music-flagged");
+});
+
 test("Entry Detail's sheets", async ({ page, server, openApp }) => {
   const { user, entry } = await arrangeSolo(server, EVERY_TASK);
   await openApp(`/(my-comps)/entries/${entry.id}`, user);

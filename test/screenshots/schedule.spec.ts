@@ -167,6 +167,8 @@ test("guest", async ({ page, server, openApp }) => {
   await clickButton(page, "Search the schedule");
   await page.getByRole("textbox").fill("light");
   await captureState(page, "schedule/search");
+  await page.getByRole("textbox").fill("xylophone");
+  await captureState(page, "schedule/search-no-match");
 });
 
 test("long names and many days", async ({ page, server, openApp }) => {
@@ -203,9 +205,18 @@ test("long names and many days", async ({ page, server, openApp }) => {
   await captureState(page, "schedule/long-names");
 });
 
-test("loading and error", async ({ page, server, openApp }) => {
+test("a blocked socket, loading and error", async ({
+  page,
+  server,
+  openApp,
+}) => {
   const { url, publishSchedule, getStart } = await createFestival(server);
   await publishSchedule([buildBreakItem("Lunch", getStart("12:00"))]);
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+  await openApp(url);
+  await expect(page.getByText(/^Reconnecting/)).toBeVisible();
+  await captureState(page, "schedule/reconnecting");
+
   await page.route(`${server.url}/competitions/*/schedule`, () => undefined);
   await openApp(url);
   await expect(page.getByText(/Times in/)).toBeVisible();
