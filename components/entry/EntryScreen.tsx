@@ -7,6 +7,7 @@ import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import EmptyState from "@/components/ui/EmptyState";
 import ListSkeleton from "@/components/ui/ListSkeleton";
+import Notice from "@/components/ui/Notice";
 import QueryBoundary from "@/components/ui/QueryBoundary";
 import Screen from "@/components/ui/Screen";
 import ScrollContent from "@/components/ui/ScrollContent";
@@ -22,7 +23,10 @@ import {
 } from "@/lib/entries/labels";
 import { useEntry, type Entry } from "@/lib/entries/queries";
 import { canPrepare, isEntered } from "@/lib/entries/readiness";
-import { getWithdrawalLabel } from "@/lib/entries/withdrawal";
+import {
+  describeWithdrawnEntry,
+  getWithdrawalLabel,
+} from "@/lib/entries/withdrawal";
 import { useOpenTab } from "@/lib/navigation";
 import { useResultSummaries } from "@/lib/results/queries";
 import { formatDate, getDateInZone } from "@/lib/time";
@@ -67,6 +71,7 @@ function EntryContent({ entry }: { entry: Entry }): ReactElement {
   const [task, setTask] = useState<EntryTask | null>(null);
   const isOpen = canPrepare(entry, now);
   const hasStarted = Date.parse(entry.competition.startsAt) <= now;
+  const withdrawnMessage = describeWithdrawnEntry(entry);
   // Until the result is out, the time on stage and check-in come first.
   const hasResult = useResultSummaries().data?.some(
     ({ entryId }) => entryId === entry.id,
@@ -79,6 +84,7 @@ function EntryContent({ entry }: { entry: Entry }): ReactElement {
 
   return (
     <>
+      {withdrawnMessage && <Notice message={withdrawnMessage} />}
       <EntryPaymentCard entryId={entry.id} />
       {hasResult && resultCard}
       <EntrySummaryCard entry={entry} now={now} />

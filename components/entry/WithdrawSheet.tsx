@@ -25,8 +25,12 @@ export default function WithdrawSheet({
   entry: Entry;
   onClose(): void;
 }): ReactElement {
-  const preview = useWithdrawalPreview(entry.id);
   const withdrawal = useWithdrawEntry(entry.id);
+  // A withdrawal invalidates the preview, which the server refuses for a withdrawn entry.
+  const preview = useWithdrawalPreview(
+    entry.id,
+    withdrawal.isIdle || withdrawal.isError,
+  );
   const label = getWithdrawalLabel(entry);
 
   return (

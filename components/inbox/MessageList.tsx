@@ -1,6 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
-import { useMemo, type ReactElement } from "react";
+import { useScrollToTop } from "expo-router";
+import { useMemo, useRef, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import BrowseButton from "@/components/browse/BrowseButton";
 import Button from "@/components/ui/Button";
@@ -26,6 +27,8 @@ export default function MessageList({
 }: MessageListProps): ReactElement {
   const now = useNow();
   const rows = useMemo(() => buildInboxRows(messages, now), [messages, now]);
+  const listRef = useRef<FlashListRef<InboxRow>>(null);
+  useScrollToTop(listRef);
   const pullToRefresh = usePullToRefresh(query.refetch);
 
   function loadNextPage(): void {
@@ -35,6 +38,7 @@ export default function MessageList({
   return (
     <FlashList
       {...pullToRefresh}
+      ref={listRef}
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.id}

@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useQueryClient } from "@tanstack/react-query";
-import { router } from "expo-router";
-import { useMemo, useState, type ReactElement } from "react";
+import { router, useScrollToTop } from "expo-router";
+import { useMemo, useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import SeasonResults from "@/components/results/SeasonResults";
 import Button from "@/components/ui/Button";
@@ -37,6 +37,8 @@ export default function MyCompsList({
   const [isExpanded, setIsExpanded] = useState(false);
   const [chosenProfileId, setChosenProfileId] = useState<string | null>(null);
   const [sheetItem, setSheetItem] = useState<SheetItem | null>(null);
+  const listRef = useRef<FlashListRef<MyCompsRow>>(null);
+  useScrollToTop(listRef);
   const pullToRefresh = usePullToRefresh(() =>
     queryClient.refetchQueries({ queryKey: ["user"], type: "active" }),
   );
@@ -113,6 +115,7 @@ export default function MyCompsList({
     <>
       <FlashList
         {...pullToRefresh}
+        ref={listRef}
         data={rows}
         renderItem={renderRow}
         keyExtractor={(row) => row.key}

@@ -1,4 +1,4 @@
-import type { RemoteFile } from "@/lib/files/authorisation";
+import type { RemoteFile } from "@/lib/files/file-transfer";
 
 export interface PlaybackStatus {
   state: "loading" | "playing" | "paused" | "finished" | "failed";

@@ -15,6 +15,7 @@ type WithdrawalPreview = Schemas["WithdrawalPreview"];
 
 export function useWithdrawalPreview(
   entryId: string,
+  isEnabled: boolean,
 ): UseQueryResult<WithdrawalPreview> {
   const api = useApi();
   return useQuery({
@@ -25,6 +26,7 @@ export function useWithdrawalPreview(
           params: { path: { id: entryId } },
         }),
       ),
+    enabled: isEnabled,
     // An amount from an earlier visit must never be the one that is confirmed.
     gcTime: 0,
     meta: { isTransient: true },
@@ -53,6 +55,22 @@ export function useWithdrawEntry(
 export function getWithdrawalLabel({ status }: Entry): string {
   if (status === "waitlisted") return "Leave waitlist";
   return status === "invited" ? "Decline invitation" : "Withdraw entry";
+}
+
+/** Null for an expired hold or invitation, which has a card of its own with the next action. */
+export function describeWithdrawnEntry({
+  withdrawalReason,
+}: Entry): string | null {
+  switch (withdrawalReason) {
+    case "user_request":
+      return "You withdrew this entry.";
+    case "invite_declined":
+      return "You declined the invitation, and left the waitlist.";
+    case "host_cancelled":
+      return "The host cancelled this entry. Their contact details are on the competition’s page.";
+    default:
+      return null;
+  }
 }
 
 export function describeWithdrawal(preview: WithdrawalPreview): string {

@@ -1,11 +1,7 @@
 import { createResponseError, type ApiError } from "@/lib/api/errors";
 import type { Runtime } from "@/lib/runtime";
 import { expireSession, sessionAtom } from "@/lib/session/session";
-
-export interface RemoteFile {
-  url: string;
-  headers: Record<string, string>;
-}
+import type { RemoteFile } from "./file-transfer";
 
 interface AuthorisedRequest extends RemoteFile {
   /** Returns the error of a refused response, and ends the session if its token was refused. */

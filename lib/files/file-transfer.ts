@@ -4,9 +4,12 @@ export interface LocalFile {
   byteCount: number;
 }
 
-export interface UploadRequest {
+export interface RemoteFile {
   url: string;
   headers: Record<string, string>;
+}
+
+export interface UploadRequest extends RemoteFile {
   /** Sent as the multipart part `file`, after `fields`. */
   file: LocalFile;
   fields: Record<string, string>;

@@ -171,4 +171,5 @@ test("withdrawing states the consequence first", async () => {
   await pressControl("Yes, withdraw entry");
 
   expect(await screen.findAllByText("Withdrawn")).not.toHaveLength(0);
+  expect(screen.getByText("You withdrew this entry.")).toBeOnTheScreen();
 });

@@ -64,6 +64,10 @@ test("preparing 17 entries", async ({ page, server, openApp }) => {
   await clickButton(page, "Show all 34");
   await clickButton(page, /Add .* music/);
   for (let remainingCount = 15; remainingCount > 0; remainingCount--) {
+    if (remainingCount === 14) {
+      await clickButton(page, "Use an earlier upload");
+      await captureText(page, /^0:02 · /, "earlier-uploads");
+    }
     await chooseFile(page, "Choose from this phone", "audio/pcm.wav");
     if (remainingCount === 15) await captureText(page, "Replace", "next-track");
     await clickButton(page, `Next track (${remainingCount} to go)`);

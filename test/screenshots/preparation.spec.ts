@@ -100,6 +100,8 @@ test("My Comps of a family", async ({ page, server, openApp }) => {
   await captureText(page, "A place opened up", "my-comps");
   await clickButton(page, "Add Mia’s music");
   await captureText(page, "Choose from this phone", "music-sheet");
+  await clickButton(page, "Upload from computer");
+  await captureText(page, "Code expires in", "music-sheet-pairing");
   await closeSheet(page);
   for (const name of ["Tui Walker", "Siân Glyndŵr"])
     await createPerformer(user, { name });
@@ -137,8 +139,6 @@ test("Entry Detail and its music", async ({
   await chooseFile(page, "Choose from this phone", "audio/Pōkarekare 🎵.mp3");
   await captureText(page, "Replace", "entry-music");
   await clickButton(page, "Remove music");
-  await clickButton(page, "Use an earlier upload");
-  await captureText(page, /^0:02 · /, "entry-earlier-uploads");
   await page.context().setOffline(true);
   await captureText(page, "Connect to upload", "entry-offline");
 });

@@ -1,5 +1,5 @@
 import type { PlaybackStatus } from "@/lib/audio/audio-adapter";
-import type { RemoteFile } from "@/lib/files/authorisation";
+import type { RemoteFile } from "@/lib/files/file-transfer";
 
 function createFakePlayback(
   source: RemoteFile,
