@@ -8,6 +8,7 @@ import { useAlertStatus } from "@/lib/alerts/queries";
 import { useRequireSession } from "@/lib/session/hooks";
 import {
   createThemedStyles,
+  MAX_FIXED_TEXT_SCALE,
   MIN_TOUCH_SIZE,
   radii,
   spacing,
@@ -24,7 +25,12 @@ export default function AlertStatusPill(): ReactElement {
     >
       <View style={styles.pill}>
         <Icon name={isEnabled ? "bellActive" : "bellOff"} size={16} />
-        <Text variant="label" color="accent" numberOfLines={1}>
+        <Text
+          variant="label"
+          color="accent"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+        >
           {label ?? "Alerts"}
         </Text>
       </View>

@@ -28,17 +28,18 @@ interface EditEntrySheetProps {
   onClose(): void;
 }
 
+function getSheetTitle({ isEditable, section }: Entry): string {
+  if (section.questions.length === 0) return "Performance title";
+  return isEditable ? "Title and host questions" : "Host questions";
+}
+
 export default function EditEntrySheet(
   props: EditEntrySheetProps,
 ): ReactElement {
   const { entry, onClose } = props;
   return (
     <Sheet
-      title={
-        entry.section.questions.length > 0
-          ? "Title and host questions"
-          : "Performance title"
-      }
+      title={getSheetTitle(entry)}
       overline={joinParts(formatEntrants(entry), entry.section.name)}
       onClose={onClose}
     >
@@ -86,17 +87,18 @@ function EntryForm({
             message="The competition has started. Ask the host to change the title or an answer you’ve given."
           />
         )}
-        <TextField
-          label="Performance title"
-          value={edits.title ?? entry.title ?? ""}
-          onChangeText={(title) => setEdits({ ...edits, title })}
-          hint="Shown in the schedule and the results."
-          readOnly={!entry.isEditable}
-          autoFocus={entry.isEditable && focus === "title"}
-          autoCapitalize="words"
-          maxLength={MAX_NAME_LENGTH}
-          enterKeyHint="done"
-        />
+        {entry.isEditable && (
+          <TextField
+            label="Performance title"
+            value={edits.title ?? entry.title ?? ""}
+            onChangeText={(title) => setEdits({ ...edits, title })}
+            hint="Shown in the schedule and the results."
+            autoFocus={focus === "title"}
+            autoCapitalize="words"
+            maxLength={MAX_NAME_LENGTH}
+            enterKeyHint="done"
+          />
+        )}
         {entry.section.questions.map((question) => (
           <AnswerField
             key={question.id}

@@ -121,6 +121,13 @@ test("the event day offline", async ({ page, server, openApp, appUrl }) => {
   await expect(page.getByText("see the host’s desk")).toBeVisible();
   await clickButton(page, "Back");
   await expect(page.getByText("41 · Mia Tane")).toBeInViewport();
+
+  await page.getByRole("checkbox", { name: "Favourite Ballet Solo" }).click();
+  await page.context().setOffline(false);
+  await expect(page.getByText("● Live", { exact: true })).toBeVisible();
+  await expect
+    .poll(async () => (await user.client.get("/favourites")).items)
+    .toMatchObject([{ targetType: "section" }]);
 });
 
 test("the results offline", async ({ page, server, openApp, appUrl }) => {

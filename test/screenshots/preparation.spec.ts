@@ -138,6 +138,10 @@ test("Entry Detail and its music", async ({
   await page.unrouteAll({ behavior: "ignoreErrors" });
   await chooseFile(page, "Choose from this phone", "audio/Pōkarekare 🎵.mp3");
   await captureText(page, "Replace", "entry-music");
+  await clickButton(page, "Sheet music");
+  await chooseFile(page, "Choose from this phone", "documents/score.pdf");
+  await captureText(page, "Done", "sheet-music");
+  await clickButton(page, "Done");
   await clickButton(page, "Remove music");
   await page.context().setOffline(true);
   await captureText(page, "Connect to upload", "entry-offline");

@@ -130,6 +130,11 @@ test("event day", async ({ page, server, openApp }) => {
 
   await clickButton(page, "Download the schedule");
   await captureState(page, "schedule/downloads");
+  for (const name of [/Full schedule/, /PDF of your own times/]) {
+    const download = page.waitForEvent("download");
+    await clickButton(page, name);
+    expect((await download).suggestedFilename()).toMatch(/\.pdf$/);
+  }
   await closeSheet(page);
 
   await page.context().setOffline(true);
