@@ -5,6 +5,7 @@ const APP_VARIANT = process.env.APP_VARIANT;
 const APPLE_TEAM_ID = process.env.APPLE_TEAM_ID;
 const BUILD_NUMBER = process.env.BUILD_NUMBER;
 const SERVER_URL = process.env.SERVER_URL;
+const PRIVACY_POLICY_URL = process.env.PRIVACY_POLICY_URL;
 const IOS_BUNDLE_ID = process.env.IOS_BUNDLE_ID;
 const ANDROID_PACKAGE = process.env.ANDROID_PACKAGE;
 const GOOGLE_WEB_CLIENT_ID = process.env.GOOGLE_WEB_CLIENT_ID;
@@ -20,11 +21,16 @@ const BRAND_COLOR = "#2457b3";
 
 const isDevelopment = APP_VARIANT === "development";
 const idSuffix = isDevelopment ? ".dev" : "";
-const serverUrl = SERVER_URL ? parseServerUrl(SERVER_URL) : undefined;
+const serverUrl = parseHttpsUrl("SERVER_URL", SERVER_URL);
+const privacyPolicyUrl = parseHttpsUrl(
+  "PRIVACY_POLICY_URL",
+  PRIVACY_POLICY_URL,
+);
 
-function parseServerUrl(value: string): URL {
+function parseHttpsUrl(variableName: string, value?: string): URL | undefined {
+  if (!value) return undefined;
   if (!value.startsWith("https://"))
-    throw new Error(`SERVER_URL must be an https URL, received ${value}`);
+    throw new Error(`${variableName} must be an https URL, received ${value}`);
   return new URL(value);
 }
 
@@ -206,6 +212,7 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true },
   extra: {
     serverUrl: serverUrl?.origin,
+    privacyPolicyUrl: privacyPolicyUrl?.href,
     hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY),
     hasFacebookApp: Boolean(FACEBOOK_APP_ID),
     googleClientIds: GOOGLE_WEB_CLIENT_ID

@@ -1,4 +1,4 @@
-import { useOrders } from "@/lib/orders/queries";
+import { useOrderPrefetch } from "@/lib/orders/prefetch";
 import { useProfiles } from "@/lib/profiles/queries";
 import { useResultSync } from "@/lib/results/sync";
 import { useTickets } from "@/lib/tickets/queries";
@@ -7,6 +7,6 @@ import { useTickets } from "@/lib/tickets/queries";
 export function useOfflinePrefetch(): void {
   useTickets();
   useProfiles();
-  useOrders();
+  useOrderPrefetch();
   useResultSync();
 }

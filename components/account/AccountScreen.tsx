@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { View } from "react-native";
 import ProfilesCard from "@/components/profiles/ProfilesCard";
 import Button from "@/components/ui/Button";
 import CardList from "@/components/ui/CardList";
@@ -20,6 +21,7 @@ import { useProfiles } from "@/lib/profiles/queries";
 import { useIsSignedIn, useUser } from "@/lib/session/hooks";
 import { radii } from "@/lib/theme";
 import DistanceUnitRow from "./DistanceUnitRow";
+import PrivacyPolicyLink from "./PrivacyPolicyLink";
 import UserCard from "./UserCard";
 
 export default function AccountScreen(): ReactElement {
@@ -51,7 +53,7 @@ function GuestContent(): ReactElement {
       <CardList>
         <DistanceUnitRow />
       </CardList>
-      <VersionLabel />
+      <AppFooter />
     </ScrollContent>
   );
 }
@@ -132,7 +134,7 @@ function SignedInContent(): ReactElement {
         isCompact
         onPress={() => router.push("/delete-account")}
       />
-      <VersionLabel />
+      <AppFooter />
 
       {isSignOutSheetOpen && (
         <ConfirmSheet
@@ -147,10 +149,13 @@ function SignedInContent(): ReactElement {
   );
 }
 
-function VersionLabel(): ReactElement {
+function AppFooter(): ReactElement {
   return (
-    <Text variant="caption" color="muted" isCentered>
-      Sidestage {Constants.expoConfig?.version}
-    </Text>
+    <View>
+      <PrivacyPolicyLink />
+      <Text variant="caption" color="muted" isCentered>
+        Sidestage {Constants.expoConfig?.version}
+      </Text>
+    </View>
   );
 }

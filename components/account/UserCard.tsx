@@ -8,7 +8,7 @@ import Text from "@/components/ui/Text";
 import Touchable from "@/components/ui/Touchable";
 import type { User } from "@/lib/account/queries";
 import { getInitials } from "@/lib/text";
-import { spacing } from "@/lib/theme";
+import { MAX_FIXED_TEXT_SCALE, spacing } from "@/lib/theme";
 import DisplayNameForm from "./DisplayNameForm";
 
 const TILE_SIZE = 52;
@@ -37,7 +37,7 @@ export default function UserCard({ user }: { user: User }): ReactElement {
               variant="title"
               color="onHighlight"
               numberOfLines={2}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
             >
               {user.displayName || "Add your name"}
             </Text>

@@ -4,7 +4,7 @@ import Button from "@/components/ui/Button";
 import EmptyState from "@/components/ui/EmptyState";
 import {
   CLEARED_CRITERIA,
-  isNarrowed,
+  hasActiveFilters,
   type Criteria,
 } from "@/lib/browse/criteria";
 import { useRequireSession } from "@/lib/session/hooks";
@@ -22,7 +22,7 @@ export default function BrowseEmptyState({
   const openAlertSetup = (): void =>
     requireSession(() => router.push("/alert-setup"));
 
-  if (isNarrowed(criteria)) {
+  if (hasActiveFilters(criteria)) {
     const message = criteria.isFavouritesOnly
       ? "Tap the heart on a competition to keep it here."
       : "Try another search or fewer filters, or get an alert when a new one is listed.";
@@ -34,7 +34,7 @@ export default function BrowseEmptyState({
         />
         <Button
           label="Set up alerts"
-          variant="plain"
+          variant="secondary"
           onPress={openAlertSetup}
         />
       </EmptyState>

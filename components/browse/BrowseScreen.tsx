@@ -6,7 +6,7 @@ import QueryBoundary from "@/components/ui/QueryBoundary";
 import Screen from "@/components/ui/Screen";
 import SegmentedControl from "@/components/ui/SegmentedControl";
 import { useDistanceUnit } from "@/lib/account/distance-unit";
-import { useCriteria } from "@/lib/browse/criteria";
+import { describeResultCount, useCriteria } from "@/lib/browse/criteria";
 import { useBrowseResults } from "@/lib/browse/results";
 import { useSortOrder, type SortOrder } from "@/lib/browse/sort-order";
 import { useNow } from "@/lib/clock";
@@ -51,8 +51,7 @@ function BrowseList(): ReactElement {
   }
 
   const countLabel =
-    query.data &&
-    `${competitions.length} ${criteria.isFinished ? "finished" : "coming up"}`;
+    query.data && describeResultCount(competitions.length, criteria);
 
   return (
     <Screen

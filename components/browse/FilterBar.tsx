@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import AlertStatusPill from "@/components/alerts/AlertStatusPill";
 import Chip from "@/components/ui/Chip";
 import ChipRow from "@/components/ui/ChipRow";
@@ -40,11 +40,6 @@ export default function FilterBar({
   const [openFilter, setOpenFilter] = useState<FilterName | null>(null);
   const requireSession = useRequireSession();
 
-  function openOptions(name: FilterName): void {
-    Keyboard.dismiss();
-    setOpenFilter(name);
-  }
-
   return (
     <View style={styles.bar}>
       <SearchField
@@ -64,7 +59,7 @@ export default function FilterBar({
                 label={valueLabel ?? FILTER_TITLES[name]}
                 accessibilityLabel={`${FILTER_TITLES[name]}: ${valueLabel ?? "any"}`}
                 isSelected={valueLabel !== null}
-                onPress={() => openOptions(name)}
+                onPress={() => setOpenFilter(name)}
               />
             );
           })}

@@ -12,8 +12,11 @@ import type {
   CompetitionSummary,
 } from "@/lib/competitions/queries";
 import { useRequireSession } from "@/lib/session/hooks";
-import { spacing } from "@/lib/theme";
+import { formatCount } from "@/lib/text";
+import { MAX_FIXED_TEXT_SCALE, spacing } from "@/lib/theme";
 import { formatDateTime } from "@/lib/time";
+import { countUnorderedEntries } from "@/lib/wizard/draft";
+import { useDrafts } from "@/lib/wizard/draft-store";
 
 /** The detail fields are absent until the full record has loaded. */
 type KnownCompetition = CompetitionSummary & Partial<Competition>;
@@ -37,10 +40,12 @@ export default function CompetitionActions({
   const requireSession = useRequireSession();
   const isOnline = useIsOnline();
   const isFinished = hasFinished(competition, useNow());
+  const draft = useDrafts()[competition.id];
+  const draftEntryCount = draft ? countUnorderedEntries(draft) : 0;
   const { label, onPress, note } =
     competition.entryWindowState === "closed"
       ? getClosedAction(competition, isFinished)
-      : getEntryAction(competition, isOnline, onEnter);
+      : getEntryAction(competition, isOnline, draftEntryCount, onEnter);
 
   return (
     <ActionBar>
@@ -70,7 +75,7 @@ export default function CompetitionActions({
           variant="caption"
           color="muted"
           isCentered
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
         >
           {note}
         </Text>
@@ -82,6 +87,7 @@ export default function CompetitionActions({
 function getEntryAction(
   competition: KnownCompetition,
   isOnline: boolean,
+  draftEntryCount: number,
   onPress: () => void,
 ): MainAction {
   if (competition.sections?.length === 0)
@@ -97,6 +103,18 @@ function getEntryAction(
       label: "Prepare entries",
       onPress,
       note: `Pay from ${opening}, or now with an early code.`,
+    };
+  }
+  if (draftEntryCount > 0) {
+    const draftEntries = formatCount(
+      draftEntryCount,
+      "draft entry",
+      "draft entries",
+    );
+    return {
+      label: "Enter",
+      onPress,
+      note: `You have ${draftEntries} to finish.`,
     };
   }
   return { label: "Enter", onPress };

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useEffect, useRef, useState, type ReactElement } from "react";
-import { Keyboard, View } from "react-native";
+import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import CardSegment from "@/components/ui/CardSegment";
 import OfflineBanner from "@/components/ui/OfflineBanner";
@@ -60,14 +60,13 @@ export default function CompetitionContent({
     state.isVisible ? state.height : 0,
   );
   const isSheetOpen = useIsSheetOpen();
-  const isUncovered = useIsFocused() && !isSheetOpen;
-  const isSearching = tab === "sections" && keyboardHeight > 0 && isUncovered;
+  const isVisible = useIsFocused() && !isSheetOpen;
+  const isSearching = tab === "sections" && keyboardHeight > 0 && isVisible;
   useEffect(() => {
     if (isSearching) listRef.current?.scrollToTop();
   }, [isSearching]);
 
   function openWizard(sectionId?: string): void {
-    Keyboard.dismiss();
     requireSession(() => setWizardTarget({ sectionId }));
   }
 

@@ -1,8 +1,11 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
+import BrowseButton from "@/components/browse/BrowseButton";
+import EmptyState from "@/components/ui/EmptyState";
 import ListSkeleton from "@/components/ui/ListSkeleton";
 import QueryBoundary from "@/components/ui/QueryBoundary";
 import Screen from "@/components/ui/Screen";
+import ScrollContent from "@/components/ui/ScrollContent";
 import Skeleton from "@/components/ui/Skeleton";
 import { hasErrorCode } from "@/lib/api/errors";
 import {
@@ -17,7 +20,22 @@ export default function CompetitionScreen(): ReactElement {
   const query = useCompetition(id);
   const listedSummary = useListedCompetition(id);
   const summary = query.data ?? listedSummary;
-  if (summary && !hasErrorCode(query.error, "not_found")) {
+  if (hasErrorCode(query.error, "not_found")) {
+    return (
+      <Screen title="Competition">
+        <ScrollContent onRefresh={query.refetch}>
+          <EmptyState
+            icon="search"
+            title="This competition isn’t listed"
+            message="The host may have removed it, or not published it yet."
+          >
+            <BrowseButton />
+          </EmptyState>
+        </ScrollContent>
+      </Screen>
+    );
+  }
+  if (summary) {
     // The key resets the tab and the search when a link opens another competition in this screen.
     return <CompetitionContent key={id} summary={summary} query={query} />;
   }
@@ -25,7 +43,7 @@ export default function CompetitionScreen(): ReactElement {
   return (
     <Screen title="Competition">
       <QueryBoundary
-        query={{ ...query, data: undefined }}
+        query={query}
         skeleton={
           <>
             <Skeleton height={170} radius={radii.card} />

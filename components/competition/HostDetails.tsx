@@ -1,15 +1,14 @@
 import type { ReactElement } from "react";
-import { Linking } from "react-native";
 import Card from "@/components/ui/Card";
 import CardList from "@/components/ui/CardList";
 import IconTile from "@/components/ui/IconTile";
 import ListRow from "@/components/ui/ListRow";
 import SectionHeading from "@/components/ui/SectionHeading";
 import Text from "@/components/ui/Text";
+import { useComposeHostEmail } from "@/lib/competitions/host-email";
 import { describePaymentMethods, hasAgeLimit } from "@/lib/competitions/labels";
 import type { Competition } from "@/lib/competitions/queries";
 import { formatDate, formatDateTime } from "@/lib/time";
-import { useShowToast } from "@/lib/toast";
 
 export default function HostDetails({
   competition,
@@ -38,18 +37,8 @@ function EntryTerms({
   competition: Competition;
 }): ReactElement {
   const { currency, hostEmail, musicDueAt, sections } = competition;
-  const showToast = useShowToast();
+  const composeHostEmail = useComposeHostEmail();
   const hasAgeLimits = sections.some(hasAgeLimit);
-
-  function writeToHost(): void {
-    Linking.openURL(
-      `mailto:${hostEmail}?subject=${encodeURIComponent(competition.name)}`,
-    ).catch(() =>
-      showToast({
-        message: `There’s no mail app to open. Write to ${hostEmail}.`,
-      }),
-    );
-  }
 
   return (
     <CardList>
@@ -83,7 +72,7 @@ function EntryTerms({
         leading={<IconTile icon="mail" />}
         title="Contact the host"
         subtitle={hostEmail}
-        onPress={writeToHost}
+        onPress={() => composeHostEmail(competition)}
       />
     </CardList>
   );

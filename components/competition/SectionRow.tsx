@@ -10,6 +10,7 @@ import {
   formatPrice,
 } from "@/lib/competitions/labels";
 import type { Competition } from "@/lib/competitions/queries";
+import { MAX_FIXED_TEXT_SCALE } from "@/lib/theme";
 
 /** At or below this many places, the count is highlighted. */
 const LOW_CAPACITY = 3;
@@ -35,14 +36,18 @@ export default function SectionRow({
       onPress={onPress}
       trailing={
         <View style={styles.terms}>
-          <Text variant="bodyStrong" isTabular maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="bodyStrong"
+            isTabular
+            maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+          >
             {formatPrice(section.feeMinor, competition.currency)}
           </Text>
           {competition.entryWindowState !== "closed" && (
             <Text
               variant="badge"
               color={remainingCapacity <= LOW_CAPACITY ? "warning" : "success"}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
             >
               {describeAvailability(section)}
             </Text>

@@ -13,7 +13,12 @@ import Text from "@/components/ui/Text";
 import type { CompetitionSummary } from "@/lib/competitions/queries";
 import { shareCompetition } from "@/lib/competitions/share";
 import { navigateBack } from "@/lib/navigation";
-import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from "@/lib/theme";
+import {
+  createThemedStyles,
+  MAX_FIXED_TEXT_SCALE,
+  MIN_TOUCH_SIZE,
+  spacing,
+} from "@/lib/theme";
 import { useShowToast } from "@/lib/toast";
 
 /** Below the status bar. */
@@ -62,7 +67,7 @@ export default function TopBar({
           <Text
             variant="subheading"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
           >
             {name}
           </Text>

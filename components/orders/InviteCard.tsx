@@ -35,7 +35,7 @@ export default function InviteCard({
       <HoldCountdown expiresAt={expiresAt} />
       <ErrorNotice error={acceptance.error} />
       <Button
-        label="Accept and pay"
+        label={entry.section.feeMinor === 0 ? "Accept" : "Accept and pay"}
         isLoading={acceptance.isPending}
         disabledReason={isOnline ? null : "You’re offline. Connect to answer."}
         onPress={() => acceptance.mutate()}

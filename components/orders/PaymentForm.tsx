@@ -3,11 +3,6 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 import ActionBar from "@/components/ui/ActionBar";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
-import CardList from "@/components/ui/CardList";
-import ChoiceRow from "@/components/ui/ChoiceRow";
-import EmptyState from "@/components/ui/EmptyState";
-import type { IconName } from "@/components/ui/Icon";
-import IconTile from "@/components/ui/IconTile";
 import Notice from "@/components/ui/Notice";
 import ScrollContent from "@/components/ui/ScrollContent";
 import TextField from "@/components/ui/TextField";
@@ -20,7 +15,6 @@ import {
   getCardErrors,
   toCardDetails,
 } from "@/lib/orders/card-form";
-import { PAYMENT_METHOD_NAMES } from "@/lib/orders/labels";
 import {
   getPaymentNotice,
   OFFLINE_PAYMENT_MESSAGE,
@@ -33,23 +27,10 @@ import { useUser } from "@/lib/session/hooks";
 import AmountRow from "./AmountRow";
 import CardFields from "./CardFields";
 import HoldCountdown from "./HoldCountdown";
+import NoPaymentMethods from "./NoPaymentMethods";
+import PaymentMethodList from "./PaymentMethodList";
 
 const MAX_ADDRESS_LENGTH = 500;
-
-const METHOD_DETAILS: Record<
-  PaymentMethod,
-  { icon: IconName; description: string }
-> = {
-  card: { icon: "card", description: "Credit or debit" },
-  instalment: {
-    icon: "calendar",
-    description: "Buy now, pay later",
-  },
-  invoice: {
-    icon: "bank",
-    description: "Pay against an invoice",
-  },
-};
 
 interface PaymentFormProps {
   order: Order;
@@ -77,24 +58,13 @@ export default function PaymentForm({
 
   const method =
     methods.find((offered) => offered === chosenMethod) ?? methods[0];
-  if (!method) {
-    return (
-      <ScrollContent>
-        <EmptyState
-          icon="card"
-          tone="warning"
-          title="No way to pay in the app"
-          message="This competition can’t take your payment here at the moment. Contact the host to arrange it."
-        />
-      </ScrollContent>
-    );
-  }
+  if (!method) return <NoPaymentMethods competitionId={order.competitionId} />;
 
   const cardErrors = method === "card" ? getCardErrors(cardValues, now) : {};
   const isAddressMissing =
     order.requiresBillingAddress && billingAddress.trim() === "";
 
-  const asksForName =
+  const isNameRequested =
     hasNoName && method === "invoice" && !order.requiresBillingAddress;
 
   function submitPayment(method: PaymentMethod): void {
@@ -106,7 +76,7 @@ export default function PaymentForm({
       method,
       card: method === "card" ? toCardDetails(cardValues) : undefined,
       billingAddress: billingAddress.trim() || undefined,
-      payerName: (asksForName && payerName.trim()) || undefined,
+      payerName: (isNameRequested && payerName.trim()) || undefined,
     });
   }
 
@@ -125,20 +95,12 @@ export default function PaymentForm({
         {order.holdExpiresAt && (
           <HoldCountdown expiresAt={order.holdExpiresAt} />
         )}
-        <CardList>
-          {methods.map((option) => (
-            <ChoiceRow
-              key={option}
-              role="radio"
-              title={PAYMENT_METHOD_NAMES[option]}
-              subtitle={METHOD_DETAILS[option].description}
-              leading={<IconTile icon={METHOD_DETAILS[option].icon} />}
-              isSelected={option === method}
-              isDisabled={payment.isPending}
-              onPress={() => setChosenMethod(option)}
-            />
-          ))}
-        </CardList>
+        <PaymentMethodList
+          methods={methods}
+          selectedMethod={method}
+          isDisabled={payment.isPending}
+          onChange={setChosenMethod}
+        />
         {method === "card" && (
           <CardFields
             values={cardValues}
@@ -148,7 +110,7 @@ export default function PaymentForm({
             }
           />
         )}
-        {asksForName && (
+        {isNameRequested && (
           <Card isPadded>
             <TextField
               label="Your name (optional)"

@@ -4,13 +4,15 @@ import {
   type NavigationAction,
 } from "expo-router/react-navigation";
 import { useState, type ReactElement } from "react";
-import ConfirmSheet from "@/components/ui/ConfirmSheet";
+import DiscardChangesSheet from "./DiscardChangesSheet";
 
 /** Asks before Back, a swipe or a tab press removes the screen. */
 export default function DiscardChangesGuard({
   isEnabled,
+  onDiscard,
 }: {
   isEnabled: boolean;
+  onDiscard?(): void;
 }): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
@@ -20,12 +22,11 @@ export default function DiscardChangesGuard({
 
   if (!blockedAction) return null;
   return (
-    <ConfirmSheet
-      title="Discard your changes?"
-      message="What you’ve typed hasn’t been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      onConfirm={() => navigation.dispatch(blockedAction)}
+    <DiscardChangesSheet
+      onConfirm={() => {
+        onDiscard?.();
+        navigation.dispatch(blockedAction);
+      }}
       onClose={() => setBlockedAction(null)}
     />
   );

@@ -10,6 +10,7 @@ import Text from "@/components/ui/Text";
 import { MAX_GROUP_SIZE } from "@/lib/profiles/profile-form";
 import {
   describeProfile,
+  MIN_SEARCHABLE_PROFILE_COUNT,
   searchProfiles,
   sortProfiles,
 } from "@/lib/profiles/profile-list";
@@ -18,7 +19,6 @@ import { useToday } from "@/lib/profiles/today";
 import ProfileTile from "./ProfileTile";
 
 const PAGE_SIZE = 20;
-const MIN_SEARCHABLE_COUNT = 8;
 
 interface MemberPickerProps {
   selectedIds: string[];
@@ -57,9 +57,9 @@ function MemberList({
   onChange,
 }: MemberPickerProps & { performers: Profile[] }): ReactElement {
   const today = useToday();
-  const [query, setQuery] = useState("");
+  const [searchText, setSearchText] = useState("");
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  // Existing members come first, and stay in position when they are unticked.
+  // Existing members come first, and stay in position when they are deselected.
   const [initialIds] = useState(() => new Set(selectedIds));
 
   if (performers.length === 0) {
@@ -68,7 +68,7 @@ function MemberList({
     );
   }
 
-  const matches = searchProfiles(performers, query).sort(
+  const matches = searchProfiles(performers, searchText).sort(
     (first, second) =>
       Number(initialIds.has(second.id)) - Number(initialIds.has(first.id)),
   );
@@ -76,11 +76,11 @@ function MemberList({
 
   return (
     <>
-      {performers.length >= MIN_SEARCHABLE_COUNT && (
+      {performers.length >= MIN_SEARCHABLE_PROFILE_COUNT && (
         <SearchField
           label="Search performers"
-          value={query}
-          onChangeText={setQuery}
+          value={searchText}
+          onChangeText={setSearchText}
         />
       )}
       {isFull && (

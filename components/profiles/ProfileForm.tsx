@@ -1,10 +1,4 @@
-import {
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from "react";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import type { TextInput } from "react-native";
 import ActionBar from "@/components/ui/ActionBar";
 import Button from "@/components/ui/Button";
@@ -18,13 +12,12 @@ import { isDeviceMonthFirst } from "@/lib/profiles/birth-date";
 import {
   describeBirthDate,
   getBirthDateError,
-  getInitialValues,
   getNameError,
   toProfileFields,
-  type ProfileFormValues,
 } from "@/lib/profiles/profile-form";
 import { useSaveProfile, type Profile } from "@/lib/profiles/queries";
 import { useToday } from "@/lib/profiles/today";
+import { useProfileFormState } from "@/lib/profiles/unsaved-edits";
 import MemberPicker from "./MemberPicker";
 
 const TEXT_BY_KIND = {
@@ -46,7 +39,8 @@ interface ProfileFormProps {
   profile?: Profile;
   isBirthDateRequired?: boolean;
   onSaved(profile: Profile): void;
-  onDirtyChange?(isDirty: boolean): void;
+  /** Shows "Save and add another", which calls this in place of `onSaved`. */
+  onSavedAndReset?(profile: Profile): void;
   /** Shown under the fields. */
   children?: ReactNode;
 }
@@ -57,14 +51,16 @@ export default function ProfileForm({
   profile,
   isBirthDateRequired = false,
   onSaved,
-  onDirtyChange,
+  onSavedAndReset,
   children,
 }: ProfileFormProps): ReactElement {
   const today = useToday();
   const isOnline = useIsOnline();
   const saveProfile = useSaveProfile(kind, profile?.id);
-  const [initialValues] = useState(() => getInitialValues(profile));
-  const [values, setValues] = useState(initialValues);
+  const { values, changeValues, clearEdits } = useProfileFormState(
+    kind,
+    profile,
+  );
   const [isSubmitted, setIsSubmitted] = useState(false);
   const nameRef = useRef<TextInput>(null);
   const birthDateRef = useRef<TextInput>(null);
@@ -77,20 +73,23 @@ export default function ProfileForm({
     today,
     isPerformer && isBirthDateRequired,
   );
-  const isDirty = JSON.stringify(values) !== JSON.stringify(initialValues);
-  useEffect(() => onDirtyChange?.(isDirty), [isDirty, onDirtyChange]);
 
-  function changeValues(changes: Partial<ProfileFormValues>): void {
-    setValues((current) => ({ ...current, ...changes }));
-  }
-
-  function submitForm(): void {
+  function submitForm(onSuccess: (saved: Profile) => void): void {
     setIsSubmitted(true);
     if (nameError) return nameRef.current?.focus();
     if (birthDateError) return birthDateRef.current?.focus();
     saveProfile.mutate(toProfileFields(values, today, profile), {
-      onSuccess: (saved) => onSaved(saved),
+      onSuccess(saved) {
+        setIsSubmitted(false);
+        clearEdits();
+        onSuccess(saved);
+      },
     });
+  }
+
+  function startNextProfile(saved: Profile): void {
+    nameRef.current?.focus();
+    onSavedAndReset?.(saved);
   }
 
   return (
@@ -164,6 +163,15 @@ export default function ProfileForm({
             onChange={(memberProfileIds) => changeValues({ memberProfileIds })}
           />
         )}
+        {onSavedAndReset && (
+          <Button
+            label="Save and add another"
+            icon="personAdd"
+            variant="secondary"
+            isDisabled={!isOnline || saveProfile.isPending}
+            onPress={() => submitForm(startNextProfile)}
+          />
+        )}
         {children}
       </ScrollContent>
       <ActionBar>
@@ -172,7 +180,7 @@ export default function ProfileForm({
           label={profile ? "Save changes" : `Save ${kind}`}
           isLoading={saveProfile.isPending}
           disabledReason={isOnline ? null : "You’re offline. Connect to save."}
-          onPress={submitForm}
+          onPress={() => submitForm(onSaved)}
         />
       </ActionBar>
     </>

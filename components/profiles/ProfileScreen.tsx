@@ -7,6 +7,7 @@ import Screen from "@/components/ui/Screen";
 import ScrollContent from "@/components/ui/ScrollContent";
 import { navigateBack } from "@/lib/navigation";
 import { useProfiles, type Profile } from "@/lib/profiles/queries";
+import { useProfileFormState } from "@/lib/profiles/unsaved-edits";
 import { useShowToast } from "@/lib/toast";
 import DeleteProfileSheet from "./DeleteProfileSheet";
 import DiscardChangesGuard from "./DiscardChangesGuard";
@@ -50,7 +51,7 @@ function ProfileEditor({
   isMissing,
 }: ProfileEditorProps): ReactElement | null {
   const showToast = useShowToast();
-  const [isDirty, setIsDirty] = useState(false);
+  const { isDirty, clearEdits } = useProfileFormState(kind, profile);
   const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
 
@@ -84,8 +85,12 @@ function ProfileEditor({
       <ProfileForm
         kind={kind}
         profile={profile}
-        onDirtyChange={setIsDirty}
         onSaved={(saved) => finishEditing(`${saved.name} saved`)}
+        onSavedAndReset={
+          kind === "performer" && !profile
+            ? (saved) => showToast({ message: `${saved.name} saved` })
+            : undefined
+        }
       >
         {profile && (
           <Button
@@ -99,11 +104,17 @@ function ProfileEditor({
       {profile && isDeleteSheetOpen && (
         <DeleteProfileSheet
           profile={profile}
-          onDeleted={() => finishEditing(`${profile.name} deleted`)}
+          onDeleted={() => {
+            clearEdits();
+            finishEditing(`${profile.name} deleted`);
+          }}
           onClose={() => setIsDeleteSheetOpen(false)}
         />
       )}
-      <DiscardChangesGuard isEnabled={isDirty && !isFinished} />
+      <DiscardChangesGuard
+        isEnabled={isDirty && !isFinished}
+        onDiscard={clearEdits}
+      />
     </>
   );
 }

@@ -45,18 +45,18 @@ function ProfileList({
   profiles: Profile[];
   onRefresh(): Promise<unknown>;
 }): ReactElement {
-  const [query, setQuery] = useState("");
+  const [searchText, setSearchText] = useState("");
   const pullToRefresh = usePullToRefresh(onRefresh);
   const sortedProfiles = useMemo(() => sortProfiles(profiles), [profiles]);
-  const matches = searchProfiles(sortedProfiles, query);
+  const matches = searchProfiles(sortedProfiles, searchText);
 
   return (
     <>
       <View style={styles.search}>
         <SearchField
           label="Search by name or school"
-          value={query}
-          onChangeText={setQuery}
+          value={searchText}
+          onChangeText={setSearchText}
         />
       </View>
       <FlashList
@@ -80,7 +80,7 @@ function ProfileList({
             <Button
               label="Show everyone"
               variant="secondary"
-              onPress={() => setQuery("")}
+              onPress={() => setSearchText("")}
             />
           </EmptyState>
         }

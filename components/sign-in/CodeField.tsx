@@ -2,7 +2,12 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import Text from "@/components/ui/Text";
 import { CODE_LENGTH, extractCode } from "@/lib/sign-in/validation";
-import { createThemedStyles, radii, spacing } from "@/lib/theme";
+import {
+  createThemedStyles,
+  MAX_FIXED_TEXT_SCALE,
+  radii,
+  spacing,
+} from "@/lib/theme";
 
 const LABEL = `${CODE_LENGTH}-digit code`;
 
@@ -52,7 +57,11 @@ export default function CodeField({
                 index === activeIndex && styles.active,
               ]}
             >
-              <Text variant="title" isTabular maxFontSizeMultiplier={1.4}>
+              <Text
+                variant="title"
+                isTabular
+                maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+              >
                 {value[index]}
               </Text>
             </View>

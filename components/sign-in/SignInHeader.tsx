@@ -5,7 +5,7 @@ import IconButton from "@/components/ui/IconButton";
 import Logo from "@/components/ui/Logo";
 import Text from "@/components/ui/Text";
 import { navigateBack } from "@/lib/navigation";
-import { spacing } from "@/lib/theme";
+import { MAX_FIXED_TEXT_SCALE, spacing } from "@/lib/theme";
 
 export default function SignInHeader(): ReactElement {
   return (
@@ -22,7 +22,7 @@ export default function SignInHeader(): ReactElement {
         <Text
           variant="caption"
           color="onHighlightMuted"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
         >
           From entry to results
         </Text>

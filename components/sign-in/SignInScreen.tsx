@@ -2,6 +2,7 @@ import { useAtomValue } from "jotai";
 import { useEffect, useState, type ReactElement } from "react";
 import { BackHandler, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import PrivacyPolicyLink from "@/components/account/PrivacyPolicyLink";
 import Button from "@/components/ui/Button";
 import Card from "@/components/ui/Card";
 import OfflineBanner from "@/components/ui/OfflineBanner";
@@ -81,7 +82,7 @@ export default function SignInScreen(): ReactElement {
               {isSessionExpired ? (
                 <StepHeading
                   title="Sign in again"
-                  message="You’ve been signed out. Any entry you were working on is saved."
+                  message="You’ve been signed out. Any entry or profile you were working on is saved."
                 />
               ) : (
                 <StepHeading
@@ -149,12 +150,14 @@ export default function SignInScreen(): ReactElement {
             />
           )}
         </Card>
-        <Button
-          label="Keep browsing as a guest"
-          variant="plain"
-          onPress={navigateBack}
-          style={{ marginBottom: insets.bottom }}
-        />
+        <View style={{ marginBottom: insets.bottom }}>
+          <Button
+            label="Keep browsing as a guest"
+            variant="plain"
+            onPress={navigateBack}
+          />
+          <PrivacyPolicyLink />
+        </View>
       </ScrollContent>
     </View>
   );

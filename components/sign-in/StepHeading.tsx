@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Text from "@/components/ui/Text";
-import { spacing } from "@/lib/theme";
+import { MAX_FIXED_TEXT_SCALE, spacing } from "@/lib/theme";
 
 export default function StepHeading({
   title,
@@ -12,7 +12,11 @@ export default function StepHeading({
 }): ReactElement {
   return (
     <View style={styles.heading}>
-      <Text role="heading" variant="headline" maxFontSizeMultiplier={1.4}>
+      <Text
+        role="heading"
+        variant="headline"
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+      >
         {title}
       </Text>
       <Text color="muted">{message}</Text>

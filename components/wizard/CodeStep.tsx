@@ -9,18 +9,17 @@ import ListRow from "@/components/ui/ListRow";
 import ScrollContent from "@/components/ui/ScrollContent";
 import TextField from "@/components/ui/TextField";
 import type { Schemas } from "@/lib/api/types";
+import { MAX_NAME_LENGTH } from "@/lib/limits";
 import { describeCode } from "@/lib/orders/labels";
 import { removeCode } from "@/lib/wizard/draft";
 import { describeCodeError } from "@/lib/wizard/problems";
 import { useAddCode } from "@/lib/wizard/queries";
 import type { Wizard } from "@/lib/wizard/wizard-state";
 
-const MAX_CODE_LENGTH = 200;
-
 const HINT_BY_WINDOW_STATE: Record<Schemas["EntryWindowState"], string> = {
   not_open:
     "An early entry code lets you enter before entries open. Discount codes go here too.",
-  open: "If the host or your school gave you a discount code, add it here.",
+  open: "If the host or your school gave you a discount code, add it here. Otherwise, just continue.",
   late: "Entries have closed, so you need a late entry code from the host.",
   closed: "Entries have closed.",
 };
@@ -79,7 +78,7 @@ export default function CodeStep({ wizard }: { wizard: Wizard }): ReactElement {
             value={codeText}
             onChangeText={changeCodeText}
             onSubmitEditing={submitCode}
-            maxLength={MAX_CODE_LENGTH}
+            maxLength={MAX_NAME_LENGTH}
             autoCapitalize="characters"
             autoCorrect={false}
             autoComplete="off"

@@ -19,7 +19,11 @@ import {
   saveEntry,
   type DraftEntry,
 } from "@/lib/wizard/draft";
-import { formatRoster, selectProfiles } from "@/lib/wizard/roster";
+import {
+  formatRoster,
+  hasFurtherSoloist,
+  selectProfiles,
+} from "@/lib/wizard/roster";
 import type { Wizard } from "@/lib/wizard/wizard-state";
 import RosterTile from "./RosterTile";
 
@@ -34,9 +38,17 @@ export default function DetailsStep({
   section,
   entry,
 }: DetailsStepProps): ReactElement {
-  const { progress, steps, updateDraft, showStep, showNextStep } = wizard;
+  const {
+    progress,
+    steps,
+    updateDraft,
+    showStep,
+    showNextStep,
+    startNewEntry,
+  } = wizard;
   const showToast = useShowToast();
-  const profiles = selectProfiles(useProfiles().data ?? [], entry.profileIds);
+  const allProfiles = useProfiles().data ?? [];
+  const profiles = selectProfiles(allProfiles, entry.profileIds);
   const extraCount = countExtras(entry);
   const changeLabel = (
     <Text variant="label" color="accent">
@@ -105,7 +117,7 @@ export default function DetailsStep({
             />
           ))}
         </Card>
-        {progress.hasSeenSummary && steps.includes("extras") && (
+        {progress.returnsToSummary && steps.includes("extras") && (
           <Card>
             <ListRow
               title="Extras"
@@ -115,7 +127,16 @@ export default function DetailsStep({
             />
           </Card>
         )}
-        {progress.hasSeenSummary && (
+        {hasFurtherSoloist(section, allProfiles, wizard.draft) && (
+          <Button
+            label="Enter someone else in this section"
+            icon="personAdd"
+            variant="secondary"
+            isCompact
+            onPress={() => startNewEntry(section.id)}
+          />
+        )}
+        {progress.returnsToSummary && (
           <Button
             label="Remove entry"
             icon="delete"

@@ -10,7 +10,7 @@ import { describeEntryWindow } from "@/lib/competitions/entry-window";
 import { useCompetition } from "@/lib/competitions/queries";
 import { formatCount, joinParts } from "@/lib/text";
 import { useShowToast } from "@/lib/toast";
-import type { Draft } from "@/lib/wizard/draft";
+import { countUnorderedEntries, type Draft } from "@/lib/wizard/draft";
 import { saveDraftAtom, useDrafts } from "@/lib/wizard/draft-store";
 import EntryWizard from "./EntryWizard";
 
@@ -62,7 +62,7 @@ function DraftRow({
   const saveDraft = useSetAtom(saveDraftAtom);
   const showToast = useShowToast();
   const name = competition?.name ?? "Saved draft";
-  const newEntryCount = draft.entries.filter(({ isHeld }) => !isHeld).length;
+  const newEntryCount = countUnorderedEntries(draft);
 
   function discardDraft(): void {
     saveDraft(competitionId, null);

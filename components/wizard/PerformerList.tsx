@@ -10,13 +10,15 @@ import SearchField from "@/components/ui/SearchField";
 import Text from "@/components/ui/Text";
 import type { Schemas } from "@/lib/api/types";
 import { describeSection } from "@/lib/competitions/labels";
-import { searchProfiles, sortProfiles } from "@/lib/profiles/profile-list";
+import {
+  MIN_SEARCHABLE_PROFILE_COUNT,
+  searchProfiles,
+  sortProfiles,
+} from "@/lib/profiles/profile-list";
 import type { Profile } from "@/lib/profiles/queries";
 import { spacing } from "@/lib/theme";
 import { describeWaitlist } from "@/lib/wizard/headings";
 import PerformerRow from "./PerformerRow";
-
-const MIN_SEARCHABLE_COUNT = 8;
 
 interface PerformerListProps {
   section: Schemas["Section"];
@@ -82,7 +84,7 @@ export default function PerformerList({
           message={describeWaitlist(section)}
         />
       )}
-      {candidates.length >= MIN_SEARCHABLE_COUNT && (
+      {candidates.length >= MIN_SEARCHABLE_PROFILE_COUNT && (
         <SearchField
           label="Search performers"
           value={searchText}

@@ -42,9 +42,9 @@ export default function PerformerRow({
       />
     );
   }
-  // A ticked performer stays a control, so that the tick can be removed.
-  const canUntick = role === "checkbox" && isSelected;
-  if (problem && !canUntick) {
+  // A selected performer stays a control, so that it can be deselected.
+  const canDeselect = role === "checkbox" && isSelected;
+  if (problem && !canDeselect) {
     return (
       <ListRow
         {...rowProps}

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from "react";
+import DiscardChangesSheet from "@/components/profiles/DiscardChangesSheet";
 import ProfileForm from "@/components/profiles/ProfileForm";
-import ConfirmSheet from "@/components/ui/ConfirmSheet";
 import Sheet from "@/components/ui/Sheet";
 import type { Schemas } from "@/lib/api/types";
 import { hasAgeLimit } from "@/lib/competitions/labels";
 import type { Profile } from "@/lib/profiles/queries";
+import { useProfileFormState } from "@/lib/profiles/unsaved-edits";
 import type { Wizard } from "@/lib/wizard/wizard-state";
 
 interface ProfileSheetProps {
@@ -22,9 +23,14 @@ export default function ProfileSheet({
   profile,
 }: ProfileSheetProps): ReactElement {
   const { progress, showStep } = wizard;
-  const [isDirty, setIsDirty] = useState(false);
+  const { isDirty, clearEdits } = useProfileFormState(kind, profile);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const closeSheet = (): void => showStep("performers", { profileForm: null });
+
+  function discardEdits(): void {
+    clearEdits();
+    closeSheet();
+  }
 
   function selectSavedProfile({ id }: Profile): void {
     const keptIds = section.maxSize === 1 ? [] : progress.selectedProfileIds;
@@ -46,17 +52,12 @@ export default function ProfileSheet({
           kind={kind}
           profile={profile}
           isBirthDateRequired={hasAgeLimit(section)}
-          onDirtyChange={setIsDirty}
           onSaved={selectSavedProfile}
         />
       </Sheet>
       {isConfirmingDiscard && (
-        <ConfirmSheet
-          title="Discard your changes?"
-          message="What you’ve typed hasn’t been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={closeSheet}
+        <DiscardChangesSheet
+          onConfirm={discardEdits}
           onClose={() => setIsConfirmingDiscard(false)}
         />
       )}

@@ -4,24 +4,21 @@ import HoldCountdown from "@/components/orders/HoldCountdown";
 import PriceCard from "@/components/orders/PriceCard";
 import ActionBar from "@/components/ui/ActionBar";
 import Button from "@/components/ui/Button";
-import Card from "@/components/ui/Card";
 import CardList from "@/components/ui/CardList";
 import EmptyState from "@/components/ui/EmptyState";
-import IconTile from "@/components/ui/IconTile";
-import ListRow from "@/components/ui/ListRow";
 import ListSkeleton from "@/components/ui/ListSkeleton";
 import Notice from "@/components/ui/Notice";
 import ScrollContent from "@/components/ui/ScrollContent";
 import Text from "@/components/ui/Text";
 import { formatMoney } from "@/lib/money";
-import { describeCode } from "@/lib/orders/labels";
 import { useProfiles } from "@/lib/profiles/queries";
-import { formatCount, joinParts } from "@/lib/text";
+import { formatCount } from "@/lib/text";
 import { spacing } from "@/lib/theme";
 import { useCheckout } from "@/lib/wizard/checkout";
-import { describeOrderSetback } from "@/lib/wizard/problems";
+import { describeOrderFailure } from "@/lib/wizard/problems";
 import { selectProfiles } from "@/lib/wizard/roster";
 import type { Wizard } from "@/lib/wizard/wizard-state";
+import CodesCard from "./CodesCard";
 import DraftEntryRow from "./DraftEntryRow";
 
 export default function SummaryStep({
@@ -36,7 +33,7 @@ export default function SummaryStep({
   const holdExpiresAt =
     order?.id === draft.replacesOrderId ? order.holdExpiresAt : null;
   const errorMessage =
-    problem?.message ?? (order && describeOrderSetback(order));
+    problem?.message ?? (order && describeOrderFailure(order));
   const carriedEntryCount =
     price === order
       ? 0
@@ -53,7 +50,7 @@ export default function SummaryStep({
           message="Choose a section to start one."
         >
           {problem && <Notice tone="danger" message={problem.message} />}
-          <Button label="Add an entry" onPress={startNewEntry} />
+          <Button label="Add an entry" onPress={() => startNewEntry()} />
           {draft.replacesOrderId && (
             <Button {...action} variant="plainDanger" />
           )}
@@ -85,25 +82,11 @@ export default function SummaryStep({
         )}
         {isPricing && <ListSkeleton rowCount={2} />}
         {price && <PriceCard price={price} />}
-        <Card>
-          <ListRow
-            title={
-              draft.codes.map(({ code }) => code).join(", ") || "Add a code"
-            }
-            subtitle={joinParts(
-              ...draft.codes.map((code) =>
-                describeCode(code, competition.currency),
-              ),
-            )}
-            leading={
-              <IconTile
-                icon="tag"
-                tone={draft.codes.length > 0 ? "success" : "accent"}
-              />
-            }
-            onPress={isLocked ? undefined : () => showStep("code")}
-          />
-        </Card>
+        <CodesCard
+          competition={competition}
+          codes={draft.codes}
+          onPress={isLocked ? undefined : () => showStep("code")}
+        />
       </ScrollContent>
       <ActionBar>
         {errorMessage && <Notice tone="danger" message={errorMessage} />}
@@ -124,7 +107,7 @@ export default function SummaryStep({
             variant="secondary"
             isCompact
             isDisabled={isLocked}
-            onPress={startNewEntry}
+            onPress={() => startNewEntry()}
           />
         </View>
         <Button {...action} />

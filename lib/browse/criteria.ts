@@ -24,7 +24,7 @@ export const CLEARED_CRITERIA = {
   isFavouritesOnly: false,
 };
 
-export function isNarrowed({
+export function hasActiveFilters({
   searchText,
   filters,
   isFavouritesOnly,
@@ -34,6 +34,14 @@ export function isNarrowed({
     isFavouritesOnly ||
     Object.values(filters).some(Boolean)
   );
+}
+
+export function describeResultCount(
+  resultCount: number,
+  criteria: Criteria,
+): string {
+  if (resultCount === 0 && hasActiveFilters(criteria)) return "No matches";
+  return `${resultCount} ${criteria.isFinished ? "finished" : "coming up"}`;
 }
 
 export function useCriteria(): [

@@ -82,7 +82,7 @@ export function describeEntryWindow(
   const { entriesOpenAt, entriesCloseAt, lateCloseAt, timeZone } = competition;
   const formatInstant = (instant: string): string =>
     formatDateTime(instant, timeZone);
-  const formatDistance = (instant: string): string =>
+  const formatRelativeDay = (instant: string): string =>
     formatDayCount(
       countDaysUntil(getDateInZone(instant, timeZone), now, timeZone),
     );
@@ -96,19 +96,19 @@ export function describeEntryWindow(
   switch (competition.entryWindowState) {
     case "not_open":
       return {
-        title: `Entries open ${formatDistance(entriesOpenAt)}`,
+        title: `Entries open ${formatRelativeDay(entriesOpenAt)}`,
         detail: dates,
         tone: "accent",
       };
     case "open":
       return {
-        title: `Entries close ${formatDistance(entriesCloseAt)}`,
+        title: `Entries close ${formatRelativeDay(entriesCloseAt)}`,
         detail: formatInstant(entriesCloseAt) + lateLine,
         tone: "success",
       };
     case "late":
       return {
-        title: `Late entries close ${formatDistance(lateCloseAt ?? entriesCloseAt)}`,
+        title: `Late entries close ${formatRelativeDay(lateCloseAt ?? entriesCloseAt)}`,
         detail: `${formatInstant(lateCloseAt ?? entriesCloseAt)}\nYou need a late entry code from the host`,
         tone: "warning",
       };

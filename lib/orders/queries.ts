@@ -27,6 +27,19 @@ export function fetchOrder(api: Api, id: string): Promise<Order> {
   return readResponse(api.GET("/orders/{id}", { params: { path: { id } } }));
 }
 
+export function createOrderQuery(
+  api: Api,
+  id: string | null,
+): {
+  queryKey: ReturnType<typeof getOrderQueryKey>;
+  queryFn(): Promise<Order>;
+} {
+  return {
+    queryKey: getOrderQueryKey(id),
+    queryFn: () => fetchOrder(api, id ?? ""),
+  };
+}
+
 /** Newest first. */
 export function useOrders(): UseQueryResult<OrderSummary[]> {
   const api = useApi();
@@ -40,8 +53,7 @@ export function useOrders(): UseQueryResult<OrderSummary[]> {
 export function useOrder(id: string | null): UseQueryResult<Order> {
   const api = useApi();
   return useQuery({
-    queryKey: getOrderQueryKey(id),
-    queryFn: () => fetchOrder(api, id ?? ""),
+    ...createOrderQuery(api, id),
     enabled: useIsSignedIn() && id !== null,
     // Each read makes the server ask the instalment provider for its decision.
     refetchInterval: ({ state }) =>

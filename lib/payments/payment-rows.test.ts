@@ -1,4 +1,4 @@
-import type { OrderSummary } from "../orders/queries";
+import type { OrderSummary } from "@/lib/orders/queries";
 import { buildPaymentRows, getHeadlineAmount } from "./payment-rows";
 
 function createOrder(fields: Partial<OrderSummary>) {

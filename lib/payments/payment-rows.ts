@@ -1,5 +1,5 @@
-import type { OrderSummary } from "../orders/queries";
-import { formatDate, getDateInZone } from "../time";
+import type { OrderSummary } from "@/lib/orders/queries";
+import { formatDate, getDateInZone } from "@/lib/time";
 
 export type PaymentListRow =
   | { kind: "heading"; key: string; title: string }

@@ -27,6 +27,10 @@ test("a new name keeps the birth date, and leaves the public name to the server"
   });
 });
 
+test("the default school is not applied to an existing profile", () => {
+  expect(getInitialValues(MIA, "Bay Ballet").school).toBe("");
+});
+
 test("a cleared public name asks for the default", () => {
   const values = { ...getInitialValues(MIA), publicName: " " };
 

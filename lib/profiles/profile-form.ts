@@ -15,13 +15,17 @@ export interface ProfileFormValues {
   memberProfileIds: string[];
 }
 
-export function getInitialValues(profile?: Profile): ProfileFormValues {
+/** `defaultSchool` applies to a new profile only. */
+export function getInitialValues(
+  profile?: Profile,
+  defaultSchool: string | null = null,
+): ProfileFormValues {
   return {
     name: profile?.name ?? "",
     birthDate: profile?.dateOfBirth
       ? formatDate(profile.dateOfBirth, BIRTH_DATE_PATTERN)
       : "",
-    school: profile?.school ?? "",
+    school: (profile ? profile.school : defaultSchool) ?? "",
     publicName: profile?.publicName ?? "",
     memberProfileIds: profile?.memberProfileIds ?? [],
   };

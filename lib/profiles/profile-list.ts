@@ -7,6 +7,9 @@ import {
 import { calculateAge } from "./birth-date";
 import type { Profile } from "./queries";
 
+/** A shorter list is quicker to scan than to search. */
+export const MIN_SEARCHABLE_PROFILE_COUNT = 8;
+
 const nameCollator = new Intl.Collator("en");
 
 /** Performers first, then groups, each by name. */
@@ -18,11 +21,22 @@ export function sortProfiles(profiles: Profile[]): Profile[] {
   );
 }
 
-export function searchProfiles(profiles: Profile[], query: string): Profile[] {
-  const matchesQuery = createSearchMatcher(query);
+export function searchProfiles(
+  profiles: Profile[],
+  searchText: string,
+): Profile[] {
+  const isMatch = createSearchMatcher(searchText);
   return profiles.filter(({ name, school }) =>
-    matchesQuery(normaliseSearchText(joinParts(name, school))),
+    isMatch(normaliseSearchText(joinParts(name, school))),
   );
+}
+
+/** The school of every profile, or null when they differ. */
+export function getSharedSchool(profiles: Profile[]): string | null {
+  const [firstSchool = null, ...otherSchools] = new Set(
+    profiles.map(({ school }) => school),
+  );
+  return otherSchools.length === 0 ? firstSchool : null;
 }
 
 /** `Age 11 · Bay Ballet`, or `3 members · Bay Ballet` */

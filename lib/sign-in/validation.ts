@@ -2,7 +2,7 @@ export const CODE_LENGTH = 6;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
 
-/** Catches a slip before the request. The server has the full rule. */
+/** Catches a typing error before the request. The server has the full rule. */
 export function getEmailError(email: string): string | null {
   return /^[^\s@]+@[^\s@]+\.[^\s@]{2,}$/.test(email.trim())
     ? null

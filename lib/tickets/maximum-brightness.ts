@@ -1,7 +1,7 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 import { AppState } from "react-native";
-import { useAdapters } from "../adapters";
+import { useAdapters } from "@/lib/adapters";
 
 /** Keeps the screen at full brightness while the calling screen is focused and the app is active. */
 export function useMaximumBrightness(): void {

@@ -1,15 +1,15 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
-import { readResponse } from "../api/client";
-import { describeError } from "../api/error-messages";
-import { hasErrorCode } from "../api/errors";
-import { useIdempotentAttempt } from "../orders/idempotency";
+import { readResponse } from "@/lib/api/client";
+import { describeError } from "@/lib/api/error-messages";
+import { hasErrorCode } from "@/lib/api/errors";
+import { useIdempotentAttempt } from "@/lib/orders/idempotency";
 import {
   applyOrderUpdate,
   useOrders,
   type Order,
   type OrderSummary,
-} from "../orders/queries";
-import { useRuntime } from "../runtime";
+} from "@/lib/orders/queries";
+import { useRuntime } from "@/lib/runtime";
 
 interface TicketOrderInput {
   competitionId: string;

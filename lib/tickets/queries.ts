@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { readResponse } from "../api/client";
-import type { Schemas } from "../api/types";
-import { useApi } from "../runtime";
-import { useIsSignedIn } from "../session/hooks";
+import { readResponse } from "@/lib/api/client";
+import type { Schemas } from "@/lib/api/types";
+import { useApi } from "@/lib/runtime";
+import { useIsSignedIn } from "@/lib/session/hooks";
 
 export type Ticket = Schemas["Ticket"];
 export type TicketOffer = Schemas["TicketOffer"];

@@ -1,4 +1,4 @@
-import type { Order } from "../orders/queries";
+import type { Order } from "@/lib/orders/queries";
 import type { TicketOffer } from "./queries";
 
 /** The chosen quantity by ticket type id. */

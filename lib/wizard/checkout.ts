@@ -43,12 +43,12 @@ function getSubmitLabel({ draft }: Wizard, price: Checkout["price"]): string {
   return price?.totalMinor === 0 ? "Confirm entries" : "Choose how to pay";
 }
 
-function getOpeningReason({ competition, draft }: Wizard): string | null {
+function describeOpeningTime({ competition, draft }: Wizard): string | null {
   const { entryWindowState, entriesOpenAt, timeZone } = competition;
-  const isAdmitted =
+  const hasEarlyAccess =
     draft.replacesOrderId !== null ||
     draft.codes.some(({ kind }) => kind === "early");
-  if (entryWindowState !== "not_open" || isAdmitted) return null;
+  if (entryWindowState !== "not_open" || hasEarlyAccess) return null;
   return `Entries open ${formatDateTime(entriesOpenAt, timeZone)}. Your draft is saved.`;
 }
 
@@ -87,7 +87,7 @@ function getRemedyAction(
       };
     case "changeCodes":
       return {
-        label: draft.codes.length > 0 ? "Change codes" : "Add a code",
+        label: draft.codes.length > 0 ? "Change codes" : "Add a code to enter",
         onPress: () => showStep("code"),
       };
     default:
@@ -123,7 +123,7 @@ export function useCheckout(wizard: Wizard): Checkout {
       return { ...remedyAction, onPress };
     }
     const disabledReason = isOnline
-      ? getOpeningReason(wizard)
+      ? describeOpeningTime(wizard)
       : "You’re offline. Connect to enter. Your draft is saved.";
     if (problem?.remedy === "retry") {
       const onPress =

@@ -120,6 +120,10 @@ export function getPayableEntries({ entries }: Draft): DraftEntry[] {
   return entries.filter(({ joinsWaitlist }) => !joinsWaitlist);
 }
 
+export function countUnorderedEntries({ entries }: Draft): number {
+  return entries.filter(({ isHeld }) => !isHeld).length;
+}
+
 export function countExtras({ extras }: DraftEntry): number {
   return extras.reduce((sum, { qty }) => sum + qty, 0);
 }

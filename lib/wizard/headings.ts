@@ -26,12 +26,13 @@ export function getWizardHeading({
   draft,
   entry,
 }: Wizard): WizardHeading {
-  const { step, hasSeenSummary } = progress;
+  const { step, returnsToSummary } = progress;
   if (step === "confirmation") {
     return { title: order ? getPaymentTitle(order) : "You’re on the waitlist" };
   }
   const stepNumber = steps.indexOf(step) + 1;
-  const isFurtherEntry = hasSeenSummary && stepNumber <= steps.indexOf("code");
+  const isFurtherEntry =
+    returnsToSummary && stepNumber <= steps.indexOf("code");
   const entryNumber =
     (entry ? draft.entries.indexOf(entry) : draft.entries.length) + 1;
   return {

@@ -142,7 +142,7 @@ export function toDraftProblem(error: Error, timeZone: string): DraftProblem {
 }
 
 /** Why the wizard is back at its summary after creating `order`. */
-export function describeOrderSetback(order: Order): string | null {
+export function describeOrderFailure(order: Order): string | null {
   const stage = getOrderStage(order);
   if (stage === "expired")
     return "The hold ended before you paid. Your entries are still here, so you can try again.";

@@ -4,6 +4,7 @@ import { formatEntrants } from "@/lib/entries/labels";
 import type { Profile } from "@/lib/profiles/queries";
 import { formatCount, getFirstName } from "@/lib/text";
 import { formatDate } from "@/lib/time";
+import type { Draft } from "./draft";
 
 export type RosterProblem = Schemas["RosterProblem"];
 type SizeLimits = Pick<Schemas["Section"], "minSize" | "maxSize">;
@@ -31,6 +32,23 @@ export function getPerformerIds(profiles: Profile[]): string[] {
 
 export function formatRoster(profiles: Profile[]): string {
   return formatEntrants({ profiles, performerIds: getPerformerIds(profiles) });
+}
+
+/** True for a solo section that one of `profiles` has no draft entry in. */
+export function hasFurtherSoloist(
+  section: Schemas["Section"],
+  profiles: Profile[],
+  { entries }: Draft,
+): boolean {
+  const draftProfileIds = entries
+    .filter(({ sectionId }) => sectionId === section.id)
+    .flatMap(({ profileIds }) => profileIds);
+  return (
+    section.maxSize === 1 &&
+    profiles.some(
+      ({ id, kind }) => kind === "performer" && !draftProfileIds.includes(id),
+    )
+  );
 }
 
 function formatSize({ minSize, maxSize }: SizeLimits): string {

@@ -5,7 +5,7 @@ const STEPS = listSteps(true);
 function buildProgress(step, overrides = {}) {
   return {
     step,
-    hasSeenSummary: false,
+    returnsToSummary: false,
     firstEntryStep: "section",
     ...overrides,
   };
@@ -17,13 +17,13 @@ test("the extras step is skipped when the host offers none", () => {
 
 test("a further entry is not asked for extras", () => {
   expect(
-    getNextStep(buildProgress("details", { hasSeenSummary: true }), STEPS),
+    getNextStep(buildProgress("details", { returnsToSummary: true }), STEPS),
   ).toBe("summary");
 });
 
 test("a further entry is not asked for a code", () => {
   expect(
-    getNextStep(buildProgress("extras", { hasSeenSummary: true }), STEPS),
+    getNextStep(buildProgress("extras", { returnsToSummary: true }), STEPS),
   ).toBe("summary");
 });
 
@@ -33,7 +33,7 @@ test("Back on the first step closes the wizard", () => {
 
 test("Back from an entry opened on the summary returns to the summary", () => {
   const progress = buildProgress("details", {
-    hasSeenSummary: true,
+    returnsToSummary: true,
     firstEntryStep: "details",
   });
 
@@ -43,7 +43,7 @@ test("Back from an entry opened on the summary returns to the summary", () => {
 test("Back on the summary does not reopen an abandoned entry", () => {
   expect(
     getPreviousStep(
-      buildProgress("summary", { hasSeenSummary: true }),
+      buildProgress("summary", { returnsToSummary: true }),
       STEPS,
       false,
     ),

@@ -22,8 +22,8 @@ export interface WizardProgress {
   filterPerformerId: string | null;
   /** Set while a profile is being added, or given its birth date. */
   profileForm: { kind: Profile["kind"]; profile?: Profile } | null;
-  /** After the first summary, a further entry returns to it without asking for extras or a code. */
-  hasSeenSummary: boolean;
+  /** True from the first summary or the second entry: an entry then ends at the summary, with no extras or code step. */
+  returnsToSummary: boolean;
   /** The order that holds this wizard's entries. */
   orderId: string | null;
   waitlistedEntryIds: string[];
@@ -44,23 +44,23 @@ export function listSteps(hasExtras: boolean): WizardStep[] {
 }
 
 export function getNextStep(
-  { step, hasSeenSummary }: WizardProgress,
+  { step, returnsToSummary }: WizardProgress,
   steps: WizardStep[],
 ): WizardStep {
   const nextStep = steps[steps.indexOf(step) + 1] ?? "confirmation";
-  const isSkipped = hasSeenSummary && ["extras", "code"].includes(nextStep);
+  const isSkipped = returnsToSummary && ["extras", "code"].includes(nextStep);
   return isSkipped ? "summary" : nextStep;
 }
 
 /** Null when Back closes the wizard. `hasEntry` is false until the current entry is in the draft. */
 export function getPreviousStep(
-  { step, hasSeenSummary, firstEntryStep }: WizardProgress,
+  { step, returnsToSummary, firstEntryStep }: WizardProgress,
   steps: WizardStep[],
   hasEntry: boolean,
 ): WizardStep | null {
   if (step === "confirmation") return null;
   if (step === "summary") return hasEntry ? "details" : null;
-  if (hasSeenSummary && ["section", "code", firstEntryStep].includes(step))
+  if (returnsToSummary && ["section", "code", firstEntryStep].includes(step))
     return "summary";
   return steps[steps.indexOf(step) - 1] ?? null;
 }

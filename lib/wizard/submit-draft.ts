@@ -35,7 +35,7 @@ function createAttempt(draft: Draft, competition: Competition): OrderAttempt {
 }
 
 /** The attempt is stored first, so that a lost response or a restart cannot hold the entries twice. */
-async function placeOrder(
+async function createOrder(
   { api, store, queryClient }: Runtime,
   draft: Draft,
   attempt: OrderAttempt,
@@ -94,7 +94,7 @@ async function submitDraft(
   if (getPayableEntries(draft).length > 0) {
     const attempt =
       draft.unansweredRequest ?? createAttempt(draft, competition);
-    const order = await placeOrder(runtime, draft, attempt);
+    const order = await createOrder(runtime, draft, attempt);
     const orderDraft = createDraftFromOrder(order);
     const unorderedEntries = removeEntries(draft, attempt.entryIds).entries;
     remainingDraft = {

@@ -40,7 +40,8 @@ export interface Wizard {
   showStep(step: WizardStep, changes?: Partial<WizardProgress>): void;
   showNextStep(): void;
   showPreviousStep: (() => void) | undefined;
-  startNewEntry(): void;
+  /** Starts at the performers when `sectionId` is given. */
+  startNewEntry(sectionId?: string): void;
   editEntry(entry: DraftEntry, step: WizardStep): void;
 }
 
@@ -68,7 +69,7 @@ export function useProgressAtom(
       selectedProfileIds: [],
       filterPerformerId: null,
       profileForm: null,
-      hasSeenSummary: hasEntries,
+      returnsToSummary: hasEntries,
       orderId: draft ? draft.replacesOrderId : (heldOrder?.id ?? null),
       waitlistedEntryIds: [],
     });
@@ -122,10 +123,21 @@ export function useWizard(
   function showStep(step: WizardStep, changes?: Partial<WizardProgress>): void {
     setProgress((current) => ({
       ...current,
+      returnsToSummary: current.returnsToSummary || step === "summary",
       ...changes,
       step,
-      hasSeenSummary: current.hasSeenSummary || step === "summary",
     }));
+  }
+
+  function startNewEntry(sectionId?: string): void {
+    const step = sectionId ? "performers" : "section";
+    showStep(step, {
+      entryId: randomUUID(),
+      firstEntryStep: step,
+      sectionId: sectionId ?? null,
+      selectedProfileIds: [],
+      returnsToSummary: true,
+    });
   }
 
   function updateDraft(update: (draft: Draft) => Draft): void {
@@ -157,13 +169,7 @@ export function useWizard(
     showStep,
     showNextStep: () => showStep(getNextStep(progress, steps)),
     showPreviousStep: previousStep ? () => showStep(previousStep) : undefined,
-    startNewEntry: () =>
-      showStep("section", {
-        entryId: randomUUID(),
-        firstEntryStep: "section",
-        sectionId: null,
-        selectedProfileIds: [],
-      }),
+    startNewEntry,
     editEntry: ({ id, sectionId, profileIds }, step) =>
       showStep(step, {
         entryId: id,

@@ -18,6 +18,7 @@ import {
   setUpServer,
   type TestAdapters,
 } from "./support/app";
+import { expireSessionAndSignIn } from "./support/session";
 
 const server = setUpServer();
 
@@ -73,6 +74,44 @@ test("leaving a profile asks before discarding what was typed", async () => {
   await pressControl("Keep editing");
 
   expect(await screen.findByLabelText("Full name")).toHaveDisplayValue("Mia");
+});
+
+test("a half-typed profile survives an expired session", async () => {
+  const user = await createUser(server);
+  await launchApp(server, { user, url: "/account" });
+  await pressControl("Add performer");
+  await enterText("Full name", "Mia");
+
+  await expireSessionAndSignIn(server, user);
+
+  expect(await screen.findByLabelText("Full name")).toHaveDisplayValue("Mia");
+});
+
+test("a discarded profile does not return in the next form", async () => {
+  await launchApp(server, { user: await createUser(server), url: "/account" });
+  await pressControl("Add performer");
+  await enterText("Full name", "Mia");
+  await pressControl("Back");
+
+  await pressControl("Discard");
+  await pressControl("Add performer");
+
+  expect(await screen.findByLabelText("Full name")).toHaveDisplayValue("");
+});
+
+test("Save and add another clears the name and keeps the school", async () => {
+  await launchApp(server, {
+    user: await createUser(server),
+    url: "/profiles/new",
+  });
+  await enterText("Full name", "Mia Tane");
+  await enterText(/^School/, "Bay Ballet");
+
+  await pressControl("Save and add another");
+
+  await screen.findByText("Mia Tane saved");
+  expect(screen.getByLabelText("Full name")).toHaveDisplayValue("");
+  expect(await screen.findByDisplayValue("Bay Ballet")).toBeOnTheScreen();
 });
 
 test("the next user of the phone sees nothing of the last", async () => {

@@ -5,12 +5,11 @@ import { openAuthSessionAsync, WebBrowserResultType } from "expo-web-browser";
 import { TEST_CARD_NUMBERS } from "@/dev/fake-card-tokenizer";
 import {
   arrangeFamily,
-  arrangeInvite,
-  createExtra,
-  createHeldOrder,
+  arrangeHeldOrder,
   listEntryStatuses,
+  runAsVatHost,
+  UK_COMPETITION,
 } from "../support/entering";
-import { advanceClock, createPaidEntry } from "../support/factories";
 import {
   createTestAdapters,
   enterText,
@@ -19,12 +18,7 @@ import {
   setUpServer,
 } from "./support/app";
 import { interceptRequests, setAirplaneMode } from "./support/network";
-import {
-  draftFirstSolo,
-  loseNextResponse,
-  openWizard,
-  payByCard,
-} from "./support/wizard";
+import { loseNextResponse, openSummary, payByCard } from "./support/wizard";
 
 jest.mock("expo-web-browser", () => ({
   ...jest.requireActual("expo-web-browser"),
@@ -34,17 +28,8 @@ jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 
 const server = setUpServer();
 
-async function arrangeHeldOrder() {
-  const family = await arrangeFamily(server);
-  const order = await createHeldOrder(family.user, family.section, {
-    profileIds: [family.mia.id],
-    title: "River Song",
-  });
-  return { ...family, order };
-}
-
 async function openPaymentSheet(adapters = createTestAdapters(server)) {
-  const { user, order } = await arrangeHeldOrder();
+  const { user, order } = await arrangeHeldOrder(server);
   await launchApp(server, { user, url: `/orders/${order.id}`, adapters });
   await pressControl("Pay now");
   return { user, order };
@@ -70,8 +55,7 @@ function answerInstalmentPage(
 
 test("a declined card returns to the summary, and another card pays the same order", async () => {
   const family = await arrangeFamily(server);
-  await openWizard(server, family);
-  await draftFirstSolo();
+  await openSummary(server, family);
   await pressControl("Choose how to pay");
 
   await payByCard(TEST_CARD_NUMBERS.declined);
@@ -127,6 +111,17 @@ test("an approved instalment plan is confirmed although the browser reports a di
   expect(await screen.findByText("1 entry confirmed")).toBeOnTheScreen();
 });
 
+test("a declined instalment plan says so, and leaves the entry on hold", async () => {
+  const { user, order } = await openPaymentSheet();
+  answerInstalmentPage(order.id, "decline");
+
+  await pressControl(/^Instalments/, "radio");
+  await pressControl("Continue to instalments");
+
+  await screen.findByText(/payment was declined/);
+  expect(await listEntryStatuses(user)).toEqual(["unpaid"]);
+});
+
 test("after closing the instalment page, the order can be paid by card", async () => {
   const { user, order } = await openPaymentSheet();
   answerInstalmentPage(order.id, null);
@@ -142,7 +137,7 @@ test("after closing the instalment page, the order can be paid by card", async (
 });
 
 test("the payment return link opens the order, and does not pay it", async () => {
-  const { user, order } = await arrangeHeldOrder();
+  const { user, order } = await arrangeHeldOrder(server);
 
   await launchApp(server, { user, url: `/payment-return?orderId=${order.id}` });
 
@@ -172,6 +167,33 @@ test("an account with no name is asked for one with its invoice", async () => {
   expect((await user.client.get("/me")).displayName).toBe("Hana Tane");
 });
 
+test("a VAT invoice above £250 is issued only with a billing address", () =>
+  runAsVatHost(server, async () => {
+    const { user, order } = await arrangeHeldOrder(server, {
+      competition: { ...UK_COMPETITION, paymentMethods: ["invoice"] },
+      section: { feeMinor: 25001 },
+    });
+    await launchApp(server, { user, url: `/orders/${order.id}` });
+    await pressControl("Pay now");
+    await pressControl("Get an invoice");
+    await screen.findByText("Enter your name and address for the VAT invoice.");
+
+    await enterText("Name and billing address", "Siân Jones, 1 High St, Bath");
+    await pressControl("Get an invoice");
+
+    expect(await screen.findByText("Invoice issued")).toBeOnTheScreen();
+  }));
+
+test("a zero total is confirmed without a payment step", async () => {
+  const family = await arrangeFamily(server, { section: { feeMinor: 0 } });
+  await openSummary(server, family);
+
+  await pressControl("Confirm entries");
+
+  await screen.findByText("There was nothing to pay.");
+  expect(await listEntryStatuses(family.user)).toEqual(["paid"]);
+});
+
 test("without a card tokenizer, card is not offered", async () => {
   await openPaymentSheet({
     ...createTestAdapters(server),
@@ -193,48 +215,9 @@ test("offline, paying is disabled with a message", async () => {
   expect(screen.getByRole("button", { name: "Pay $25.00" })).toBeDisabled();
 });
 
-test("a waitlist invitation is accepted and paid", async () => {
-  const { user, entry } = await arrangeInvite(server);
-  await launchApp(server, { user, url: `/entries/${entry.id}` });
-
-  await pressControl("Accept and pay");
-  await payByCard();
-  await screen.findByText("1 entry confirmed");
-
-  expect(await listEntryStatuses(user)).toEqual(["paid"]);
-});
-
-test("an extra is added to a paid entry", async () => {
-  const { user, mia, competition, section } = await arrangeFamily(server);
-  await createExtra(server, competition.id);
-  const entry = await createPaidEntry(user, section, { profileIds: [mia.id] });
-  await launchApp(server, { user, url: `/entries/${entry.id}` });
-
-  await pressControl(/extras/i);
-  await pressControl("Add one Printed programme");
-  await pressControl("Continue");
-  await payByCard();
-  await screen.findByText("1 extra confirmed");
-
-  expect((await user.client.get(`/entries/${entry.id}`)).extras).toMatchObject([
-    { qty: 1, isPaid: true },
-  ]);
-});
-
-test("Enter again restores an expired hold as a draft", async () => {
-  const { user, order } = await arrangeHeldOrder();
-  await advanceClock(server, 31);
-  await launchApp(server, { user, url: `/entries/${order.entries[0].id}` });
-
-  await pressControl("Enter again");
-
-  expect(await screen.findByText("Mia Tane · River Song")).toBeOnTheScreen();
-});
-
 test("after a lost order response, trying again holds the entry once", async () => {
   const family = await arrangeFamily(server);
-  await openWizard(server, family);
-  await draftFirstSolo();
+  await openSummary(server, family);
   loseNextResponse(/\/orders$/);
 
   await pressControl("Choose how to pay");
@@ -244,30 +227,5 @@ test("after a lost order response, trying again holds the entry once", async () 
 
   expect((await family.user.client.get("/orders")).items).toMatchObject([
     { state: "pending", itemCount: 1 },
-  ]);
-});
-
-test("an entry added to a held order joins that order and keeps its deadline", async () => {
-  const family = await arrangeFamily(server);
-  const { user, mia, section } = family;
-  const heldOrder = await createHeldOrder(user, section, {
-    profileIds: [mia.id],
-  });
-  await launchApp(server, { user, url: "/my-comps" });
-  await screen.findByText("Needs Your Attention");
-  router.push(`/competitions/${family.competition.id}`);
-  await pressControl("Enter");
-
-  await pressControl("Add another entry");
-  await pressControl(/^Lyrical Solo/);
-  await pressControl(/^Ana Tane/, "radio");
-  await screen.findByLabelText("Performance title");
-  await pressControl("Continue");
-  await pressControl("Choose how to pay");
-  await screen.findByLabelText("Card number");
-
-  const { items } = await user.client.get("/orders");
-  expect(items.filter(({ state }) => state === "pending")).toMatchObject([
-    { itemCount: 2, holdExpiresAt: heldOrder.holdExpiresAt },
   ]);
 });

@@ -7,6 +7,7 @@ const PROJECT_DIRECTORY = path.resolve(__dirname, "../..");
 
 const STORE_VARIABLES = {
   SERVER_URL: "https://sidestage.example",
+  PRIVACY_POLICY_URL: "https://sidestage.example/privacy",
   GOOGLE_WEB_CLIENT_ID: "1-web.apps.googleusercontent.com",
   GOOGLE_IOS_CLIENT_ID: "1-ios.apps.googleusercontent.com",
   GOOGLE_MAPS_API_KEY: "maps-key",
@@ -170,6 +171,12 @@ describe("a store build with every service configured", () => {
       FacebookAutoLogAppEventsEnabled: false,
       FacebookAdvertiserIDCollectionEnabled: false,
     });
+  });
+
+  test("passes the privacy policy's URL to the app", () => {
+    expect(build.config.extra.privacyPolicyUrl).toBe(
+      "https://sidestage.example/privacy",
+    );
   });
 
   test("links both sign-in SDKs", () => {

@@ -5,6 +5,7 @@ import {
   createPublishedCompetition,
   createSection,
   createUser,
+  getInstantInDays,
   type TestUser,
 } from "./factories";
 
@@ -12,6 +13,70 @@ type Server = { url: string };
 type Section = { id: string; competitionId: string };
 
 export const DUO = { name: "Jazz Duo", kind: "duo", minSize: 2, maxSize: 2 };
+
+export const FAMILY_FEE = {
+  name: "Family fee",
+  priceMinor: 2500,
+  chargeMode: "per_account",
+};
+
+export const LATE_WINDOW = {
+  entriesCloseAt: getInstantInDays(-1),
+  lateCloseAt: getInstantInDays(3),
+};
+
+export const UK_COMPETITION = {
+  name: "Bath Piano Festival",
+  type: "music",
+  country: "GB",
+  region: "South West",
+  timeZone: "Europe/London",
+  currency: "GBP",
+};
+
+/** 14 solos at 800, two duos at 1200 and a group at 1500. */
+export function listSeventeenSections() {
+  return [
+    ...[..."ABCDEFGHIJKLMN"].map((letter) => ({
+      name: `Solo ${letter.repeat(3)}`,
+      feeMinor: 800,
+    })),
+    { ...DUO, feeMinor: 1200 },
+    { ...DUO, name: "Tap Duo", feeMinor: 1200 },
+    {
+      name: "Open Group",
+      kind: "group",
+      minSize: 2,
+      maxSize: 20,
+      feeMinor: 1500,
+    },
+  ];
+}
+
+/** Runs `action` while the dev host is registered for UK VAT, then restores its details. */
+export async function runAsVatHost<Result>(
+  server: Server,
+  action: () => Promise<Result>,
+) {
+  const host = createHostClient(server);
+  const { id, ...originalFields } = await host.get("/host");
+  await host.patch("/host", {
+    country: "GB",
+    taxNumber: "GB123456789",
+    taxRatePercent: 20,
+    bankAccount: {
+      country: "GB",
+      accountName: "Bath Festival Trust",
+      sortCode: "123456",
+      accountNumber: "12345678",
+    },
+  });
+  try {
+    return await action();
+  } finally {
+    await host.patch("/host", originalFields);
+  }
+}
 
 /** A user with the performers Mia and Ana Tane, and a competition with one section. */
 export async function arrangeFamily(
@@ -44,6 +109,19 @@ export function createCode(
   );
 }
 
+/** The code is `EARLY` or `LATE`, and takes nothing off. */
+export function createAccessCode(
+  server: Server,
+  competitionId: string,
+  kind: "early" | "late",
+) {
+  return createCode(server, competitionId, {
+    code: kind,
+    kind,
+    percentOff: null,
+  });
+}
+
 export function createExtra(
   server: Server,
   competitionId: string,
@@ -71,6 +149,19 @@ export function createHeldOrder(
     competitionId: section.competitionId,
     entries: [{ sectionId: section.id, ...entry }],
   });
+}
+
+/** A family with Mia's River Song on hold. */
+export async function arrangeHeldOrder(
+  server: Server,
+  overrides?: Parameters<typeof arrangeFamily>[1],
+) {
+  const family = await arrangeFamily(server, overrides);
+  const order = await createHeldOrder(family.user, family.section, {
+    profileIds: [family.mia.id],
+    title: "River Song",
+  });
+  return { ...family, order };
 }
 
 /** Mia waits for a full section, and is invited when its only entry is cancelled. */

@@ -17,3 +17,11 @@ export async function fillCard(
   await page.getByLabel("Expiry date").pressSequentially("1249");
   await page.getByLabel("Security code").pressSequentially("123");
 }
+
+/** Waits for each step's heading in turn, and taps Continue on it. */
+export async function continueThrough(page: Page, ...headings: string[]) {
+  for (const name of headings) {
+    await page.getByRole("heading", { name }).waitFor();
+    await clickControl(page, "Continue");
+  }
+}

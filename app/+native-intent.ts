@@ -1,0 +1,1 @@
+export { addTabToLink as redirectSystemPath } from "@/lib/deep-links";
