@@ -11,7 +11,6 @@ import type {
   Competition,
   CompetitionSummary,
 } from "@/lib/competitions/queries";
-import { useRequireSession } from "@/lib/session/hooks";
 import { formatCount } from "@/lib/text";
 import { MAX_FIXED_TEXT_SCALE, spacing } from "@/lib/theme";
 import { formatDateTime } from "@/lib/time";
@@ -37,7 +36,6 @@ export default function CompetitionActions({
   competition,
   onEnter,
 }: CompetitionActionsProps): ReactElement {
-  const requireSession = useRequireSession();
   const isOnline = useIsOnline();
   const isFinished = hasFinished(competition, useNow());
   const draft = useDrafts()[competition.id];
@@ -56,9 +54,7 @@ export default function CompetitionActions({
             icon="ticket"
             variant="secondary"
             onPress={() =>
-              requireSession(() =>
-                router.push(`/competitions/${competition.id}/tickets`),
-              )
+              router.push(`/competitions/${competition.id}/tickets`)
             }
             style={styles.tickets}
           />

@@ -50,8 +50,8 @@ export default function TicketPager({
           length: width,
           offset: width * itemIndex,
         })}
-        onScroll={({ nativeEvent }) =>
-          selectIndex(Math.round(nativeEvent.contentOffset.x / width))
+        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
+          selectIndex(Math.round(contentOffset.x / layoutMeasurement.width))
         }
         scrollEventThrottle={32}
         style={styles.list}

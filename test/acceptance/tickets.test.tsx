@@ -1,9 +1,14 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { AppState, type AppStateStatus } from "react-native";
 import { getRuntime } from "@/lib/runtime";
-import { createUser } from "../support/factories";
+import {
+  createEmailAddress,
+  createUser,
+  waitForEmailCode,
+} from "../support/factories";
 import { buyTickets, createTicketSale, holdTickets } from "../support/tickets";
 import {
+  enterText,
   launchApp,
   openTab,
   pressControl,
@@ -106,6 +111,23 @@ test("two tickets paid by card are listed in Tickets", async () => {
   await pressControl("Done");
 
   expect(await screen.findByText("Ticket 2 of 2")).toBeOnTheScreen();
+});
+
+test("a guest chooses tickets first, and keeps them through Sign In", async () => {
+  const { competitionId } = await createTicketSale(server);
+  const email = createEmailAddress();
+  await launchApp(server, { url: `/c/${competitionId}` });
+  await pressControl("Tickets");
+  await pressControl("Add one Adult day pass");
+
+  await pressControl("Choose how to pay");
+  await enterText("Email", email);
+  await pressControl("Email me a code");
+  await enterText("6-digit code", await waitForEmailCode(server, email));
+
+  expect(
+    await screen.findByRole("button", { name: "Pay $15.00" }),
+  ).toBeOnTheScreen();
 });
 
 test("tickets that sell out while the user chooses give a message", async () => {

@@ -1,6 +1,6 @@
-import type { Page } from "@playwright/test";
 import { expect, test } from "../browser/support/fixtures";
 import { captureState } from "../browser/support/screenshots";
+import { clickControl } from "../browser/support/wizard";
 import {
   createPaidEntry,
   createPerformer,
@@ -33,10 +33,6 @@ async function createFamily(server: { url: string }) {
   return { user, mia };
 }
 
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
 test("guest", async ({ page, openApp }) => {
   await openApp("/account");
   await expect(page.getByText("Browsing as a guest")).toBeVisible();
@@ -48,7 +44,7 @@ test("empty", async ({ page, server, openApp }) => {
   await expect(page.getByText("Who’s performing?")).toBeVisible();
   await captureState(page, "account/empty");
 
-  await clickButton(page, /Add your name/);
+  await clickControl(page, /Add your name/);
   await captureState(page, "account/name");
 });
 
@@ -74,20 +70,20 @@ test("family", async ({ page, context, server, openApp }) => {
   await page.getByText(/^Sidestage \d/).scrollIntoViewIfNeeded();
   await captureState(page, "account/settings");
 
-  await clickButton(page, "Sign out");
+  await clickControl(page, "Sign out");
   await captureState(page, "account/sign-out");
 
-  await clickButton(page, "Cancel");
+  await clickControl(page, "Cancel");
   await context.setOffline(true);
-  await clickButton(page, /Tane Sisters/);
+  await clickControl(page, /Tane Sisters/);
   await captureState(page, "account/group-offline");
 });
 
 test("profile form", async ({ page, server, openApp }) => {
   await openApp("/account", await createUser(server));
-  await clickButton(page, "Add performer");
+  await clickControl(page, "Add performer");
   await page.getByLabel("Date of birth").fill("31/2/2015");
-  await clickButton(page, "Save performer");
+  await clickControl(page, "Save performer");
   await captureState(page, "account/performer-invalid");
 
   await page.getByLabel("Full name").fill("Mia Tane");
@@ -95,14 +91,15 @@ test("profile form", async ({ page, server, openApp }) => {
   await expect(page.getByText("Born 9 July 2015")).toBeVisible();
   await captureState(page, "account/performer");
 
-  await clickButton(page, "Back");
+  await clickControl(page, "Back");
   await captureState(page, "account/discard");
 
-  await clickButton(page, "Discard");
+  await clickControl(page, "Discard");
   await expect(page.getByText("Who’s performing?")).toBeVisible();
 });
 
-test("blocked deletion", async ({ page, server, openApp }) => {
+test("blocked deletion", async ({ page, server, openApp, allowHttpError }) => {
+  allowHttpError(409, /profiles/);
   const { user, mia } = await createFamily(server);
   const section = await createSection(
     server,
@@ -110,11 +107,11 @@ test("blocked deletion", async ({ page, server, openApp }) => {
   );
   await createPaidEntry(user, section, { profileIds: [mia.id] });
   await openApp("/account", user);
-  await clickButton(page, /Mia Tane/);
-  await clickButton(page, "Delete performer");
+  await clickControl(page, /Mia Tane/);
+  await clickControl(page, "Delete performer");
   await captureState(page, "account/delete-performer");
 
-  await clickButton(page, "Delete");
+  await clickControl(page, "Delete");
   await expect(page.getByText("can’t be deleted")).toBeVisible();
   await captureState(page, "account/delete-blocked");
 });
@@ -137,48 +134,50 @@ test("studio with long names", async ({ page, server, openApp }) => {
   await expect(page.getByText("See all 25")).toBeVisible();
   await captureState(page, "account/studio");
 
-  await clickButton(page, "See all 25");
+  await clickControl(page, "See all 25");
   await captureState(page, "account/all-profiles");
 
-  await clickButton(page, "Back");
-  await clickButton(page, "Add group");
+  await clickControl(page, "Back");
+  await clickControl(page, "Add group");
   await page.getByRole("checkbox", { name: /Isla Chen/ }).click();
   await captureState(page, "account/group");
 });
 
-test("password", async ({ page, server, openApp }) => {
+test("password", async ({ page, server, openApp, allowHttpError }) => {
+  allowHttpError(400, /password$/);
   await openApp("/account", await createUser(server));
-  await clickButton(page, /Set a password/);
+  await clickControl(page, /Set a password/);
   await page.getByLabel("New password", { exact: true }).fill("password1");
-  await clickButton(page, "Save password");
+  await clickControl(page, "Save password");
   await expect(page.getByText("too easy to guess")).toBeVisible();
   await captureState(page, "account/set-password");
 
   await page
     .getByLabel("New password", { exact: true })
     .fill("second act finale");
-  await clickButton(page, "Save password");
-  await clickButton(page, /Change password/);
+  await clickControl(page, "Save password");
+  await clickControl(page, /Change password/);
   await captureState(page, "account/change-password");
 });
 
 test("account deletion", async ({ page, server, openApp }) => {
   await openApp("/account", await createUser(server));
-  await clickButton(page, "Delete account");
+  await clickControl(page, "Delete account");
   await captureState(page, "account/delete");
 
-  await clickButton(page, "Delete my account");
+  await clickControl(page, "Delete my account");
   await captureState(page, "account/delete-confirmation");
 });
 
-test("account deletion web page", async ({ page, server }) => {
+test("account deletion web page", async ({ page, server, allowHttpError }) => {
+  allowHttpError(400, /delete-account/);
   await page.goto(`${server.url}/delete-account`);
   await captureState(page, "account/web-delete");
 
   await page.getByLabel("Your account’s email").fill("hana@example.com");
-  await clickButton(page, "Email me a code");
+  await clickControl(page, "Email me a code");
   await page.getByLabel("6-digit code").fill("123");
-  await clickButton(page, "Delete my account");
+  await clickControl(page, "Delete my account");
   await expect(page.getByRole("alert")).toBeVisible();
   await captureState(page, "account/web-delete-code");
 });

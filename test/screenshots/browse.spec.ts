@@ -4,17 +4,12 @@ import {
   createPublishedCompetition,
   createSection,
 } from "../support/factories";
+import { captureLoadingAndError } from "./support/capture";
 
 const LIST_URL = /\/competitions$/;
 const DETAIL_URL = /\/competitions\/[\w-]+$/;
 
 test.use({ hasDemoData: true });
-
-function createDeferred() {
-  let resolve;
-  const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
-  return { promise, resolve };
-}
 
 /** In a browser, FlashList throws if rows are removed before their first layout is reported. */
 async function searchCompetitions(page, text) {
@@ -46,16 +41,7 @@ test("Browse", async ({ page, openApp }) => {
 });
 
 test("Browse while loading, then failed", async ({ page, openApp }) => {
-  const response = createDeferred();
-  await page.route(LIST_URL, (route) =>
-    response.promise.then(() => route.abort()),
-  );
-  await openApp();
-  await expect(page.getByRole("progressbar")).toBeVisible();
-  await captureState(page, "browse/loading");
-  response.resolve();
-  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
-  await captureState(page, "browse/error");
+  await captureLoadingAndError(page, LIST_URL, "browse/list", openApp);
 });
 
 test("Competition Detail", async ({ page, openApp }) => {
@@ -89,19 +75,17 @@ test("offline, before entries open", async ({ page, context, openApp }) => {
   await captureState(page, "competition/offline-from-list");
 });
 
-test("Competition Detail while loading, then not found", async ({
+test("Competition Detail while loading, failed, then not found", async ({
   page,
   openApp,
+  allowHttpError,
 }) => {
-  const response = createDeferred();
-  await page.route(DETAIL_URL, (route) =>
-    response.promise.then(() => route.continue()),
+  allowHttpError(404, DETAIL_URL);
+  await captureLoadingAndError(page, DETAIL_URL, "competition/detail", () =>
+    openApp("/c/removed"),
   );
-  await openApp("/c/removed");
-  await expect(page.getByRole("progressbar")).toBeVisible();
-  await captureState(page, "competition/loading");
-  response.resolve();
-  await expect(page.getByText("Not found")).toBeVisible();
+  await page.getByRole("button", { name: "Retry" }).click();
+  await expect(page.getByText("This competition isn’t listed")).toBeVisible();
   await captureState(page, "competition/not-found");
 });
 

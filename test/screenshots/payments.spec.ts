@@ -9,6 +9,7 @@ import {
   createUser,
 } from "../support/factories";
 import { buyTickets, createTicketSale, holdTickets } from "../support/tickets";
+import { captureLoadingAndError, captureOnText } from "./support/capture";
 
 test("history", async ({ page, server, openApp }) => {
   const user = await createUser(server);
@@ -42,6 +43,9 @@ test("history", async ({ page, server, openApp }) => {
   await openApp("/payments", user);
   await expect(page.getByText("Refund due")).toBeVisible();
   await captureState(page, "payments/history");
+
+  await page.context().setOffline(true);
+  await captureOnText(page, /You’re offline/, "payments/offline");
 });
 
 test("empty, loading and failed", async ({ page, server, openApp }) => {
@@ -50,15 +54,10 @@ test("empty, loading and failed", async ({ page, server, openApp }) => {
   await expect(page.getByText("No payments yet")).toBeVisible();
   await captureState(page, "payments/empty");
 
-  await page.route(`${server.url}/orders`, () => {});
-  await openApp("/payments", user);
-  await expect(
-    page.getByRole("progressbar", { name: "Loading" }),
-  ).toBeVisible();
-  await captureState(page, "payments/loading");
-
-  await page.route(`${server.url}/orders`, (route) => route.abort());
-  await openApp("/payments", user);
-  await expect(page.getByText("That didn’t load")).toBeVisible();
-  await captureState(page, "payments/error");
+  await captureLoadingAndError(
+    page,
+    `${server.url}/orders`,
+    "payments/list",
+    () => openApp("/payments", user),
+  );
 });

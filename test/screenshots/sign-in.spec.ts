@@ -2,7 +2,8 @@ import { expect, test } from "../browser/support/fixtures";
 import { captureState } from "../browser/support/screenshots";
 import { createEmailAddress } from "../support/factories";
 
-test("code", async ({ page, openApp }) => {
+test("code", async ({ page, openApp, allowHttpError }) => {
+  allowHttpError(400, /sessions$/);
   await openApp("/sign-in");
   await expect(page.getByText("Continue with Google")).toBeVisible();
   await captureState(page, "sign-in/start");
@@ -21,7 +22,8 @@ test("code", async ({ page, openApp }) => {
   await captureState(page, "sign-in/wrong-code");
 });
 
-test("password", async ({ page, openApp }) => {
+test("password", async ({ page, openApp, allowHttpError }) => {
+  allowHttpError(400, /sessions$/);
   await openApp("/sign-in");
   await page.getByRole("button", { name: "Use a password instead" }).click();
   await page.getByLabel("Email", { exact: true }).fill(createEmailAddress());
@@ -35,7 +37,12 @@ test("password", async ({ page, openApp }) => {
   await captureState(page, "sign-in/password-reset");
 });
 
-test("provider that needs a code", async ({ page, openApp }) => {
+test("provider that needs a code", async ({
+  page,
+  openApp,
+  allowHttpError,
+}) => {
+  allowHttpError(409, /sessions$/);
   await openApp("/sign-in");
   await page.getByRole("button", { name: "Continue with Facebook" }).click();
   await expect(page.getByText("Confirm your email")).toBeVisible();
@@ -51,7 +58,8 @@ test("offline", async ({ page, context, openApp }) => {
   await captureState(page, "sign-in/offline");
 });
 
-test("expired session", async ({ page, openApp }) => {
+test("expired session", async ({ page, openApp, allowHttpError }) => {
+  allowHttpError(401, /./);
   await openApp("/account", { id: "user", token: "expired" });
   await expect(page.getByText("Sign in again")).toBeVisible();
   await captureState(page, "sign-in/expired");

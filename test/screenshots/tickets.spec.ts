@@ -11,6 +11,7 @@ import {
   createTicketType,
   holdTickets,
 } from "../support/tickets";
+import { captureLoadingAndError } from "./support/capture";
 
 const LONG_NAME =
   "Llanfairpwllgwyngyll International Eisteddfod of Music, Speech and Drama";
@@ -86,6 +87,9 @@ test("list and Ticket View", async ({ page, server, openApp }) => {
     page.getByRole("heading", { name: "Ticket 2 of 2" }),
   ).toBeVisible();
   await captureState(page, "tickets/view-used-offline");
+  await expect(
+    page.getByRole("heading", { name: "Ticket 2 of 2" }),
+  ).toBeVisible();
 
   await page.getByRole("img", { name: "Ticket QR code" }).hover();
   await page.mouse.wheel(-400, 0);
@@ -107,6 +111,19 @@ test("no tickets", async ({ page, server, openApp }) => {
   await openApp("/tickets");
   await expect(page.getByText("Sign in to see this")).toBeVisible();
   await captureState(page, "tickets/guest");
+});
+
+test("loading and failed", async ({ page, server, openApp }) => {
+  const user = await createUser(server);
+  await captureLoadingAndError(
+    page,
+    `${server.url}/tickets`,
+    "tickets/list",
+    () => openApp("/tickets", user),
+  );
+  await captureLoadingAndError(page, /\/ticket-types$/, "tickets/buy", () =>
+    openApp("/competitions/unknown/tickets", user),
+  );
 });
 
 test("the development instalment page", async ({ page, server }) => {

@@ -1,36 +1,24 @@
 import { TEST_CARD_NUMBERS } from "../../dev/fake-card-tokenizer";
 import { test } from "../browser/support/fixtures";
-import { captureState } from "../browser/support/screenshots";
-import { clickControl, fillCard } from "../browser/support/wizard";
+import {
+  clickControl,
+  continueThrough,
+  fillCard,
+} from "../browser/support/wizard";
 import {
   arrangeFamily,
-  arrangeInvite,
   createCode,
   createExtra,
-  createHeldOrder,
   DUO,
+  LATE_WINDOW,
   occupySection,
 } from "../support/entering";
 import {
-  advanceClock,
-  createHostClient,
-  createPaidEntry,
   createPerformer,
   createSection,
   getInstantInDays,
 } from "../support/factories";
-
-async function captureText(page, text: string | RegExp, name: string) {
-  await page.getByText(text).last().waitFor();
-  await captureState(page, `wizard/${name}`);
-}
-
-async function continueThrough(page, ...headings: string[]) {
-  for (const name of headings) {
-    await page.getByRole("heading", { name }).waitFor();
-    await clickControl(page, "Continue");
-  }
-}
+import { captureLoadingAndError, captureOnText } from "./support/capture";
 
 async function arrangeFestival(server) {
   const family = await arrangeFamily(server, {
@@ -81,142 +69,156 @@ async function arrangeFestival(server) {
   return family;
 }
 
-test("every step", async ({ page, server, openApp }) => {
+test("every step", async ({ page, server, openApp, allowHttpError }) => {
+  allowHttpError(400, /code-checks$/);
+  allowHttpError(402, /payments$/);
   const { user, competition } = await arrangeFestival(server);
-  await openApp(`/competitions/${competition.id}`, user);
+  await openApp(`/c/${competition.id}`, user);
   await clickControl(page, "Enter");
-  await captureText(page, "Tap Solo", "01-section");
+  await captureOnText(page, "Tap Solo", "wizard/01-section");
   await clickControl(page, /Lyrical Solo/);
-  await captureText(page, /date of birth/, "02-performers");
+  await captureOnText(page, /date of birth/, "wizard/02-performers");
   await clickControl(page, /^Ana Tane/);
-  await captureText(page, "Add a date of birth", "03-birth-date");
+  await captureOnText(page, "Add a date of birth", "wizard/03-birth-date");
   await clickControl(page, "Close");
   await clickControl(page, /^Mia Tane/, "radio");
   await page.getByLabel("Performance title").fill("River Song");
-  await captureText(page, "Performance title", "04-details");
+  await captureOnText(page, "Performance title", "wizard/04-details");
   await clickControl(page, "Continue");
   await clickControl(page, "Add one Printed programme");
-  await captureText(page, "Add extras", "05-extras");
+  await captureOnText(page, "Add extras", "wizard/05-extras");
   await clickControl(page, "Continue");
   await page.getByLabel("Code", { exact: true }).fill("studio1");
   await clickControl(page, "Apply code");
-  await captureText(page, /don’t recognise/, "06-code");
+  await captureOnText(page, /don’t recognise/, "wizard/06-code");
   await page.getByLabel("Code", { exact: true }).fill("studio10");
   await clickControl(page, "Apply code");
 
   await clickControl(page, "Add another entry");
   await clickControl(page, /Jazz Duo/);
   await clickControl(page, /^Mia Tane/, "checkbox");
-  await captureText(page, /Choose two/, "07-duo");
+  await captureOnText(page, /Choose two/, "wizard/07-duo");
   await clickControl(page, /^Ana Tane/, "checkbox");
   await continueThrough(page, "Who’s performing?", "Title and details");
   await clickControl(page, "Add another entry");
   await clickControl(page, /Tap Solo/);
-  await captureText(page, /This section is full/, "08-full-section");
+  await captureOnText(page, /This section is full/, "wizard/08-full-section");
   await clickControl(page, /^Ana Tane/, "radio");
   await continueThrough(page, "Title and details");
-  await captureText(page, "Total (NZD)", "09-summary");
+  await captureOnText(page, "Total (NZD)", "wizard/09-summary");
 
   await clickControl(page, "Choose how to pay");
   await clickControl(page, /^Pay \$/);
-  await captureText(page, /long number/, "10-card-errors");
+  await captureOnText(page, /long number/, "wizard/10-card-errors");
   await fillCard(page, TEST_CARD_NUMBERS.declined);
-  await captureText(page, "Card number", "11-payment");
+  await captureOnText(page, "Card number", "wizard/11-payment");
   await clickControl(page, /^Pay \$/);
-  await captureText(page, /still held/, "12-declined");
+  await captureOnText(page, /still held/, "wizard/12-declined");
   await clickControl(page, "Choose how to pay");
   await fillCard(page);
   await clickControl(page, /^Pay \$/);
-  await captureText(page, "1st in line", "13-confirmation");
+  await captureOnText(page, "1st in line", "wizard/13-confirmation");
 });
 
 test("a draft before entries open", async ({ page, server, openApp }) => {
   const { user, competition } = await arrangeFamily(server, {
     competition: { entriesOpenAt: getInstantInDays(2) },
   });
-  await openApp(`/competitions/${competition.id}`, user);
+  await openApp(`/c/${competition.id}`, user);
   await clickControl(page, "Prepare entries");
   await clickControl(page, /Lyrical Solo/);
   await clickControl(page, /^Mia Tane/, "radio");
   await continueThrough(page, "Title and details", "Have a code?");
-  await captureText(page, "Total (NZD)", "14-not-open");
+  await captureOnText(page, "Total (NZD)", "wizard/14-not-open");
   await clickControl(page, "Close");
   await page.getByRole("tab", { name: "My Comps" }).click();
-  await captureText(page, "Not entered yet", "15-draft-list");
+  await captureOnText(page, "Not entered yet", "wizard/15-draft-list");
   await clickControl(page, /draft entry/);
   await page.context().setOffline(true);
-  await captureText(page, /Connect to (enter|pay)/, "16-offline");
+  await captureOnText(page, /Connect to (enter|pay)/, "wizard/16-offline");
   await clickControl(page, /Lyrical Solo/);
   await clickControl(page, "Remove entry");
-  await captureText(page, "No entries yet", "17-empty");
+  await captureOnText(page, "No entries yet", "wizard/17-empty");
 });
 
-test("a section that has just filled", async ({ page, server, openApp }) => {
+test("a section that has just filled", async ({
+  page,
+  server,
+  openApp,
+  allowHttpError,
+}) => {
+  allowHttpError(409, /quote$/);
   const { user, competition, section } = await arrangeFamily(server, {
     section: { capacity: 1 },
   });
-  await openApp(`/competitions/${competition.id}`, user);
+  await openApp(`/c/${competition.id}`, user);
   await clickControl(page, "Enter");
   await clickControl(page, /Lyrical Solo/);
   await clickControl(page, /^Mia Tane/, "radio");
   await occupySection(server, section);
   await continueThrough(page, "Title and details", "Have a code?");
-  await captureText(page, /has just filled/, "18-just-filled");
+  await captureOnText(page, /has just filled/, "wizard/18-just-filled");
   await clickControl(page, "Move to waitlist");
   await clickControl(page, "Join waitlist");
-  await captureText(page, "1st in line", "19-waitlisted");
+  await captureOnText(page, "1st in line", "wizard/19-waitlisted");
   const { items } = await user.client.get("/entries");
   await openApp(`/entries/${items[0].id}`, user);
-  await captureText(page, "1st on the waitlist", "20-entry-waitlisted");
+  await captureOnText(
+    page,
+    "1st on the waitlist",
+    "wizard/20-entry-waitlisted",
+  );
 });
 
-test("an order from its hold to its payment", async ({
+test("loading, failed and signed out", async ({
   page,
   server,
   openApp,
+  allowHttpError,
 }) => {
-  const { user, mia, section } = await arrangeFestival(server);
-  const order = await createHeldOrder(user, section, {
-    profileIds: [mia.id],
-    title: "River Song",
-  });
-  const payments = `/host/orders/${order.id}/payments`;
-  await openApp(`/orders/${order.id}`, user);
-  await captureText(page, "Pay now", "21-order-held");
-  await clickControl(page, "Pay now");
-  await clickControl(page, /^Bank transfer/, "radio");
-  await clickControl(page, "Get an invoice");
-  await captureText(page, "Invoice issued", "22-invoice-issued");
-  await clickControl(page, "Done");
-  await createHostClient(server).post(payments, { amountMinor: 1000 });
-  await captureText(page, "Still to pay", "23-order-invoiced");
-  await createHostClient(server).post(payments, { amountMinor: 3000 });
-  await captureText(page, "Paid in full", "24-order-paid");
+  allowHttpError(401, /./);
+  const { user, competition } = await arrangeFamily(server);
+  await captureLoadingAndError(
+    page,
+    /\/profiles$/,
+    "wizard/21-performers",
+    async () => {
+      await openApp(`/c/${competition.id}`, user);
+      await clickControl(page, "Enter");
+      await clickControl(page, /Lyrical Solo/);
+    },
+  );
+  await clickControl(page, "Retry");
+  await clickControl(page, /^Mia Tane/, "radio");
+  await page.route(/\/quote$/, () => undefined);
+  await continueThrough(page, "Title and details", "Have a code?");
+  await captureOnText(page, "Check your entries", "wizard/22-pricing");
+
+  await user.client.delete("/auth/sessions/current");
+  await clickControl(page, "Keep browsing as a guest");
+  await captureOnText(page, "Sign in to carry on", "wizard/23-guest");
 });
 
-test("an entry's invitation, extras and expired hold", async ({
+test("a late entry, left as a draft", async ({
   page,
   server,
   openApp,
+  allowHttpError,
 }) => {
-  const { user, ana, competition, entry } = await arrangeInvite(server);
-  await createExtra(server, competition.id);
-  const section = await createSection(server, competition.id, {
-    name: "Tap Solo",
+  allowHttpError(409, /quote$/);
+  const { user, competition } = await arrangeFamily(server, {
+    competition: LATE_WINDOW,
   });
-  const paidEntry = await createPaidEntry(user, section, {
-    profileIds: [ana.id],
-  });
-  await openApp(`/entries/${paidEntry.id}`, user);
-  await clickControl(page, /extras/i);
-  await clickControl(page, "Add one Printed programme");
-  await captureText(page, "Total (NZD)", "25-add-extras");
-  await openApp(`/entries/${entry.id}`, user);
-  await captureText(page, "Accept and pay", "26-entry-invited");
-  await clickControl(page, "Accept and pay");
-  await page.getByLabel("Card number").waitFor();
+  await openApp(`/c/${competition.id}`, user);
+  await clickControl(page, "Enter");
+  await clickControl(page, /Lyrical Solo/);
+  await clickControl(page, /^Mia Tane/, "radio");
+  await continueThrough(page, "Title and details", "Have a code?");
+  await captureOnText(page, "Add a code to enter", "wizard/24-late");
   await clickControl(page, "Close");
-  await captureText(page, "Pay now", "27-entry-held");
-  await advanceClock(server, 31);
-  await captureText(page, "Enter again", "28-entry-expired");
+  await captureOnText(
+    page,
+    /1 draft entry to finish/,
+    "competition/late-with-draft",
+  );
 });
