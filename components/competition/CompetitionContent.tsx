@@ -2,8 +2,9 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { useEffect, useRef, useState, type ReactElement } from "react";
-import { View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import CardSegment from "@/components/ui/CardSegment";
 import OfflineBanner from "@/components/ui/OfflineBanner";
 import QueryBoundary from "@/components/ui/QueryBoundary";
@@ -66,6 +67,20 @@ export default function CompetitionContent({
     if (isSearching) listRef.current?.scrollToTop();
   }, [isSearching]);
 
+  const tabsOffset = useRef(0);
+  const insets = useSafeAreaInsets();
+
+  async function selectTab(selectedTab: Tab): Promise<void> {
+    setTab(selectedTab);
+    if (selectedTab !== "sections") return;
+    // On a short screen the poster and the title leave no room for the sections.
+    const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
+    listRef.current?.scrollToOffset({
+      offset: tabsOffset.current - insets.top - TOP_BAR_HEIGHT,
+      animated: !isMotionReduced,
+    });
+  }
+
   function openWizard(sectionId?: string): void {
     requireSession(() => setWizardTarget({ sectionId }));
   }
@@ -81,11 +96,16 @@ export default function CompetitionContent({
           banner={<OfflineBanner query={query} />}
         />
       )}
-      <View style={styles.tabContent}>
+      <View
+        onLayout={({ nativeEvent }) =>
+          (tabsOffset.current = nativeEvent.layout.y)
+        }
+        style={styles.tabContent}
+      >
         <SegmentedControl<Tab>
           label="Competition details"
           value={tab}
-          onChange={setTab}
+          onChange={selectTab}
           options={[
             { value: "about", label: "About" },
             {
