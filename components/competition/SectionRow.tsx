@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Badge, { type BadgeProps } from "@/components/ui/Badge";
 import ListRow from "@/components/ui/ListRow";
 import Text from "@/components/ui/Text";
+import { useIsLargeText } from "@/lib/accessibility";
 import type { Schemas } from "@/lib/api/types";
 import {
   describeAvailability,
@@ -10,7 +11,7 @@ import {
   formatPrice,
 } from "@/lib/competitions/labels";
 import type { Competition } from "@/lib/competitions/queries";
-import { MAX_FIXED_TEXT_SCALE } from "@/lib/theme";
+import { MAX_FIXED_TEXT_SCALE, spacing } from "@/lib/theme";
 
 /** At or below this many places, the count is highlighted. */
 const LOW_CAPACITY = 3;
@@ -29,13 +30,14 @@ export default function SectionRow({
   onPress,
 }: SectionRowProps): ReactElement {
   const { sectionNumber, name, remainingCapacity } = section;
+  const isLargeText = useIsLargeText();
   return (
     <ListRow
       title={sectionNumber ? `${sectionNumber}. ${name}` : name}
       subtitle={describeSection(section)}
       onPress={onPress}
       trailing={
-        <View style={styles.terms}>
+        <View style={isLargeText ? styles.termsRow : styles.termsColumn}>
           <Text
             variant="bodyStrong"
             isTabular
@@ -60,5 +62,12 @@ export default function SectionRow({
 }
 
 const styles = StyleSheet.create({
-  terms: { alignItems: "flex-end", gap: 2 },
+  termsColumn: { alignItems: "flex-end", gap: 2 },
+  termsRow: {
+    width: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.md,
+  },
 });

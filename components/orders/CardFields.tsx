@@ -3,6 +3,7 @@ import { StyleSheet, View, type TextInput } from "react-native";
 import Card from "@/components/ui/Card";
 import Icon from "@/components/ui/Icon";
 import TextField from "@/components/ui/TextField";
+import { useIsLargeText } from "@/lib/accessibility";
 import {
   formatCardNumber,
   formatExpiry,
@@ -24,6 +25,8 @@ export default function CardFields({
   onChange,
 }: CardFieldsProps): ReactElement {
   const securityCodeRef = useRef<TextInput>(null);
+  const isLargeText = useIsLargeText();
+  const fieldStyle = !isLargeText && styles.column;
 
   function changeExpiry(text: string): void {
     const expiry = formatExpiry(text);
@@ -43,8 +46,8 @@ export default function CardFields({
         inputMode="numeric"
         autoComplete="cc-number"
       />
-      <View style={styles.row}>
-        <View style={styles.field}>
+      <View style={[styles.fields, !isLargeText && styles.row]}>
+        <View style={fieldStyle}>
           <TextField
             label="Expiry date"
             placeholder="MM/YY"
@@ -55,7 +58,7 @@ export default function CardFields({
             autoComplete="cc-exp"
           />
         </View>
-        <View style={styles.field}>
+        <View style={fieldStyle}>
           <TextField
             ref={securityCodeRef}
             label="Security code"
@@ -75,6 +78,7 @@ export default function CardFields({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: spacing.md },
-  field: { flex: 1 },
+  fields: { gap: spacing.md },
+  row: { flexDirection: "row" },
+  column: { flex: 1 },
 });

@@ -4,8 +4,10 @@ import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Button from "@/components/ui/Button";
 import CardSegment from "@/components/ui/CardSegment";
+import EmptyState from "@/components/ui/EmptyState";
 import ListSkeleton from "@/components/ui/ListSkeleton";
 import Notice from "@/components/ui/Notice";
+import ScrollContent from "@/components/ui/ScrollContent";
 import SearchField from "@/components/ui/SearchField";
 import Text from "@/components/ui/Text";
 import type { Schemas } from "@/lib/api/types";
@@ -94,19 +96,29 @@ export default function PerformerList({
     </View>
   );
 
-  const emptyContent =
-    eligibility.isLoading && candidates.length > 0 ? (
-      <ListSkeleton rowCount={Math.min(candidates.length, 4)} />
-    ) : (
-      <Notice
-        icon="person"
-        message={
-          candidates.length > 0
-            ? "No performers match."
-            : "Add each performer once, and they’re ready for every competition."
-        }
-      />
+  if (candidates.length === 0) {
+    return (
+      <ScrollContent>
+        {header}
+        <EmptyState
+          icon="personAdd"
+          title="No performers yet"
+          message="Add each performer once, and they’re ready for every competition."
+        >
+          <Button
+            label="Add performer"
+            onPress={() => onOpenForm("performer")}
+          />
+        </EmptyState>
+      </ScrollContent>
     );
+  }
+
+  const emptyContent = eligibility.isLoading ? (
+    <ListSkeleton rowCount={Math.min(candidates.length, 4)} />
+  ) : (
+    <Notice icon="person" message="No performers match." />
+  );
 
   return (
     <FlashList
@@ -133,6 +145,7 @@ export default function PerformerList({
         </CardSegment>
       )}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.listHeader}
       ListEmptyComponent={emptyContent}
       ListFooterComponent={
         <View style={styles.footer}>
@@ -162,6 +175,7 @@ export default function PerformerList({
 
 const styles = StyleSheet.create({
   list: { padding: spacing.lg },
-  header: { gap: spacing.md, paddingBottom: spacing.md },
+  header: { gap: spacing.md },
+  listHeader: { paddingBottom: spacing.md },
   footer: { gap: spacing.xs, paddingTop: spacing.md },
 });

@@ -10,6 +10,7 @@ import ListSkeleton from "@/components/ui/ListSkeleton";
 import Notice from "@/components/ui/Notice";
 import ScrollContent from "@/components/ui/ScrollContent";
 import Text from "@/components/ui/Text";
+import { useIsLargeText } from "@/lib/accessibility";
 import { formatMoney } from "@/lib/money";
 import { useProfiles } from "@/lib/profiles/queries";
 import { formatCount } from "@/lib/text";
@@ -29,6 +30,7 @@ export default function SummaryStep({
   const { competition, draft, order, showStep, startNewEntry, editEntry } =
     wizard;
   const { price, isPricing, problem, isLocked, action } = useCheckout(wizard);
+  const isLargeText = useIsLargeText();
   const profiles = useProfiles().data ?? [];
   const holdExpiresAt =
     order?.id === draft.replacesOrderId ? order.holdExpiresAt : null;
@@ -59,9 +61,37 @@ export default function SummaryStep({
     );
   }
 
+  // With large text this would leave no room to scroll, so it moves out of the ActionBar.
+  const overview = (
+    <>
+      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+      <View style={styles.overview}>
+        <View accessible>
+          <Text variant="caption" color="muted">
+            {formatCount(draft.entries.length, "entry", "entries")}
+          </Text>
+          {price && (
+            <Text variant="subheading" isTabular>
+              {formatMoney(price.totalMinor, price.currency)}
+            </Text>
+          )}
+        </View>
+        <Button
+          label="Add another entry"
+          icon="addCircle"
+          variant="secondary"
+          isCompact
+          isDisabled={isLocked}
+          onPress={() => startNewEntry()}
+        />
+      </View>
+    </>
+  );
+
   return (
     <>
       <ScrollContent>
+        {isLargeText && overview}
         {holdExpiresAt && <HoldCountdown expiresAt={holdExpiresAt} />}
         <CardList>
           {draft.entries.map((entry) => (
@@ -89,27 +119,7 @@ export default function SummaryStep({
         />
       </ScrollContent>
       <ActionBar>
-        {errorMessage && <Notice tone="danger" message={errorMessage} />}
-        <View style={styles.overview}>
-          <View accessible>
-            <Text variant="caption" color="muted">
-              {formatCount(draft.entries.length, "entry", "entries")}
-            </Text>
-            {price && (
-              <Text variant="subheading" isTabular>
-                {formatMoney(price.totalMinor, price.currency)}
-              </Text>
-            )}
-          </View>
-          <Button
-            label="Add another entry"
-            icon="addCircle"
-            variant="secondary"
-            isCompact
-            isDisabled={isLocked}
-            onPress={() => startNewEntry()}
-          />
-        </View>
+        {!isLargeText && overview}
         <Button {...action} />
       </ActionBar>
     </>
