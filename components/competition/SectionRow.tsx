@@ -11,7 +11,7 @@ import {
   formatPrice,
 } from "@/lib/competitions/labels";
 import type { Competition } from "@/lib/competitions/queries";
-import { MAX_FIXED_TEXT_SCALE, spacing } from "@/lib/theme";
+import { spacing } from "@/lib/theme";
 
 /** At or below this many places, the count is highlighted. */
 const LOW_CAPACITY = 3;
@@ -38,18 +38,13 @@ export default function SectionRow({
       onPress={onPress}
       trailing={
         <View style={isLargeText ? styles.termsRow : styles.termsColumn}>
-          <Text
-            variant="bodyStrong"
-            isTabular
-            maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
-          >
+          <Text variant="bodyStrong" isTabular>
             {formatPrice(section.feeMinor, competition.currency)}
           </Text>
           {competition.entryWindowState !== "closed" && (
             <Text
               variant="badge"
               color={remainingCapacity <= LOW_CAPACITY ? "warning" : "success"}
-              maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
             >
               {describeAvailability(section)}
             </Text>
