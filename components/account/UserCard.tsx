@@ -41,7 +41,11 @@ export default function UserCard({ user }: { user: User }): ReactElement {
             >
               {user.displayName || "Add your name"}
             </Text>
-            <Text variant="caption" color="onHighlightMuted">
+            <Text
+              variant="caption"
+              color="onHighlightMuted"
+              maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+            >
               {user.email}
             </Text>
           </View>

@@ -52,7 +52,7 @@ function CompetitionCard({
         <View style={styles.summary}>
           <CalendarTile date={startDate} />
           <View style={styles.text}>
-            <Text variant="overline" color="accent" numberOfLines={1}>
+            <Text variant="overline" color="accent" numberOfLines={2}>
               {category}
             </Text>
             <Text variant="heading" numberOfLines={3}>

@@ -54,7 +54,7 @@ function ProfileList({
     <>
       <View style={styles.search}>
         <SearchField
-          label="Search by name or school"
+          label="Search performers"
           value={searchText}
           onChangeText={setSearchText}
         />

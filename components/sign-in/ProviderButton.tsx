@@ -4,7 +4,7 @@ import Svg, { Circle, Path } from "react-native-svg";
 import Text from "@/components/ui/Text";
 import Touchable from "@/components/ui/Touchable";
 import { PROVIDER_NAMES } from "@/lib/sign-in/social-sign-in";
-import { radii, spacing } from "@/lib/theme";
+import { MAX_FIXED_TEXT_SCALE, radii, spacing } from "@/lib/theme";
 
 export const PROVIDER_BUTTON_HEIGHT = 48;
 const LOGO_SIZE = 20;
@@ -37,7 +37,12 @@ export default function ProviderButton({
   return (
     <Touchable onPress={() => onPress()} style={[styles.button, surface]}>
       {provider === "google" ? <GoogleLogo /> : <FacebookLogo />}
-      <Text variant="subheading" isCentered style={[styles.label, { color }]}>
+      <Text
+        variant="subheading"
+        isCentered
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
+        style={[styles.label, { color }]}
+      >
         Continue with {PROVIDER_NAMES[provider]}
       </Text>
     </Touchable>

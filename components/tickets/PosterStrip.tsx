@@ -1,18 +1,20 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import Poster from "@/components/competition/Poster";
+import { useIsLargeText } from "@/lib/accessibility";
 import type { Schemas } from "@/lib/api/types";
 
 const MIN_WINDOW_HEIGHT = 740;
 
-/** Left out on a short screen, where it would push the QR code or the choices out of view. */
+/** Left out on a short screen and with large text, where it would push the QR code or the choices out of view. */
 export default function PosterStrip({
   competition,
 }: {
   competition: Schemas["CompetitionReference"];
 }): ReactElement | null {
   const { height } = useWindowDimensions();
-  if (height < MIN_WINDOW_HEIGHT) return null;
+  const isLargeText = useIsLargeText();
+  if (isLargeText || height < MIN_WINDOW_HEIGHT) return null;
   return <Poster competition={competition} style={styles.poster} />;
 }
 

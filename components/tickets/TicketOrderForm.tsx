@@ -134,7 +134,7 @@ export default function TicketOrderForm({
         )}
         {ticketCount > 0 && (
           <AmountRow
-            variant="heading"
+            variant="bodyStrong"
             label={`${formatCount(ticketCount, "ticket")} (${competition.currency})`}
             amountMinor={totalMinor}
             currency={competition.currency}

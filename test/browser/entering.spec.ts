@@ -6,14 +6,7 @@ import {
   waitForEmailCode,
 } from "../support/factories";
 import { expect, test } from "./support/fixtures";
-import { clickControl, fillCard } from "./support/wizard";
-
-async function addPerformer(page, name: string) {
-  await clickControl(page, "Add performer");
-  await page.getByLabel("Full name").pressSequentially(name);
-  await clickControl(page, "Save performer");
-  await expect(page.getByLabel("Full name")).toBeHidden();
-}
+import { addPerformer, clickControl, fillCard } from "./support/wizard";
 
 async function enterTitle(page, title: string) {
   await page.getByLabel("Performance title").pressSequentially(title);

@@ -37,6 +37,11 @@ test("guest", async ({ page, openApp }) => {
   await openApp("/account");
   await expect(page.getByText("Browsing as a guest")).toBeVisible();
   await captureState(page, "account/guest");
+
+  await page
+    .getByRole("button", { name: "Privacy policy" })
+    .scrollIntoViewIfNeeded();
+  await captureState(page, "account/guest-settings");
 });
 
 test("empty", async ({ page, server, openApp }) => {
@@ -170,7 +175,7 @@ test("account deletion", async ({ page, server, openApp }) => {
 });
 
 test("account deletion web page", async ({ page, server, allowHttpError }) => {
-  allowHttpError(400, /delete-account/);
+  allowHttpError(400, /account-deletions$/);
   await page.goto(`${server.url}/delete-account`);
   await captureState(page, "account/web-delete");
 

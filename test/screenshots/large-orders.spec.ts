@@ -1,5 +1,6 @@
 import { expect, test } from "../browser/support/fixtures";
 import {
+  addPerformer,
   clickControl,
   continueThrough,
   fillCard,
@@ -23,13 +24,6 @@ import { captureOnText } from "./support/capture";
 const PUPIL_NAMES = ["Amelia", "Isla", "Oscar", "Siân"].flatMap((firstName) =>
   ["Evans", "Khan", "Wright"].map((lastName) => `${firstName} ${lastName}`),
 );
-
-async function addPerformer(page, name: string) {
-  await clickControl(page, "Add performer");
-  await page.getByLabel("Full name").fill(name);
-  await clickControl(page, "Save performer");
-  await expect(page.getByLabel("Full name")).toBeHidden();
-}
 
 async function selectSection(page, name: string) {
   await page.getByLabel("Search sections").fill(name);

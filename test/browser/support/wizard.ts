@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import { TEST_CARD_NUMBERS } from "../../../dev/fake-card-tokenizer";
 
 export function clickControl(
@@ -24,4 +24,11 @@ export async function continueThrough(page: Page, ...headings: string[]) {
     await page.getByRole("heading", { name }).waitFor();
     await clickControl(page, "Continue");
   }
+}
+
+export async function addPerformer(page: Page, name: string) {
+  await clickControl(page, "Add performer");
+  await page.getByLabel("Full name").pressSequentially(name);
+  await clickControl(page, "Save performer");
+  await expect(page.getByLabel("Full name")).toBeHidden();
 }
