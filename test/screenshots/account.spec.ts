@@ -38,9 +38,7 @@ test("guest", async ({ page, openApp }) => {
   await expect(page.getByText("Browsing as a guest")).toBeVisible();
   await captureState(page, "account/guest");
 
-  await page
-    .getByRole("button", { name: "Privacy policy" })
-    .scrollIntoViewIfNeeded();
+  await page.getByText(/^Sidestage \d/).scrollIntoViewIfNeeded();
   await captureState(page, "account/guest-settings");
 });
 
