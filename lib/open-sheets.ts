@@ -1,16 +1,21 @@
-import { atom, useAtomValue, useSetAtom } from "jotai";
-import { useEffect } from "react";
+import { atom, useAtom, useAtomValue } from "jotai";
+import { useEffect, useId } from "react";
 
-const openSheetCountAtom = atom(0);
+/** In order of opening, so the last is on top. */
+const openSheetIdsAtom = atom<string[]>([]);
+const isSheetOpenAtom = atom((get) => get(openSheetIdsAtom).length > 0);
 
-export function useRegisterOpenSheet(): void {
-  const setOpenSheetCount = useSetAtom(openSheetCountAtom);
+/** Lists the calling sheet while it is mounted. `isCovered` is true while a later one is open. */
+export function useRegisterOpenSheet(): { isCovered: boolean } {
+  const id = useId();
+  const [openSheetIds, setOpenSheetIds] = useAtom(openSheetIdsAtom);
   useEffect(() => {
-    setOpenSheetCount((count) => count + 1);
-    return () => setOpenSheetCount((count) => count - 1);
-  }, [setOpenSheetCount]);
+    setOpenSheetIds((ids) => [...ids, id]);
+    return () => setOpenSheetIds((ids) => ids.filter((other) => other !== id));
+  }, [id, setOpenSheetIds]);
+  return { isCovered: openSheetIds.slice(0, -1).includes(id) };
 }
 
 export function useIsSheetOpen(): boolean {
-  return useAtomValue(openSheetCountAtom) > 0;
+  return useAtomValue(isSheetOpenAtom);
 }

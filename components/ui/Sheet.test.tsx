@@ -64,3 +64,16 @@ test("opening a sheet dismisses the keyboard", async () => {
 
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
+
+test("a sheet under another is hidden from screen readers", async () => {
+  render(
+    <Host>
+      <Sheet title="Enter" />
+      <Sheet title="Add performer" />
+    </Host>,
+  );
+
+  await screen.findByRole("heading", { name: "Add performer" });
+
+  expect(screen.queryByText("Enter")).not.toBeOnTheScreen();
+});

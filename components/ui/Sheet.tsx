@@ -62,7 +62,7 @@ function SheetPanel({
   const backdropStyle = useAnimatedStyle(() => ({
     opacity: 1 - offset.get() / windowHeight,
   }));
-  useRegisterOpenSheet();
+  const { isCovered } = useRegisterOpenSheet();
 
   function finishClosing(): void {
     onClose();
@@ -122,6 +122,7 @@ function SheetPanel({
       <Animated.View
         role="dialog"
         aria-modal
+        aria-hidden={isCovered}
         onAccessibilityEscape={goBack}
         aria-label={headerProps.title}
         style={[styles.panel, isFullHeight && styles.fullHeight, panelStyle]}
