@@ -57,6 +57,14 @@ async function restartOffline(page, appUrl, storedQueryName) {
   await page.goto(appUrl);
 }
 
+/** Chromium lets only a page that came from loopback reach the server, so the fulfilled one is closed first. */
+async function restartOnline(page, url) {
+  await page.goto("about:blank");
+  await page.unrouteAll();
+  await page.context().setOffline(false);
+  await page.goto(url);
+}
+
 test("preparing 17 entries", async ({ page, server, openApp }) => {
   await openApp("/my-comps", (await arrangeFamily(server)).user);
   await captureText(page, "Show all 34", "to-do");
@@ -123,7 +131,7 @@ test("the event day offline", async ({ page, server, openApp, appUrl }) => {
   await expect(page.getByText("41 · Mia Tane")).toBeInViewport();
 
   await page.getByRole("checkbox", { name: "Favourite Ballet Solo" }).click();
-  await page.context().setOffline(false);
+  await restartOnline(page, `${appUrl}/schedule`);
   await expect(page.getByText("● Live", { exact: true })).toBeVisible();
   await expect
     .poll(async () => (await user.client.get("/favourites")).items)
