@@ -110,6 +110,7 @@ test("Clear filters undoes a search and a filter that match nothing", async () =
   await pressControl("Type: any");
   await pressControl(/Dance/, "radio");
   await screen.findByText("No competitions match");
+  await screen.findByText("No matches");
 
   await pressControl("Clear filters");
 

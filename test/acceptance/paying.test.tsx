@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { router } from "expo-router";
 import { openAuthSessionAsync, WebBrowserResultType } from "expo-web-browser";
+import { Linking } from "react-native";
 import { TEST_CARD_NUMBERS } from "@/dev/fake-card-tokenizer";
 import {
   arrangeFamily,
@@ -203,6 +204,22 @@ test("without a card tokenizer, card is not offered", async () => {
   await screen.findByRole("radio", { name: /^Bank transfer/ });
 
   expect(screen.queryByRole("radio", { name: /^Card/ })).toBeNull();
+});
+
+test("with no method that this build can use, the host can be emailed", async () => {
+  const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+  const { user, order } = await arrangeHeldOrder(server, {
+    competition: { paymentMethods: ["card"] },
+  });
+  const adapters = { ...createTestAdapters(server), cardTokenizer: null };
+  await launchApp(server, { user, url: `/orders/${order.id}`, adapters });
+  await pressControl("Pay now");
+
+  await pressControl("Contact the host");
+
+  expect(openUrl).toHaveBeenCalledWith(
+    "mailto:entries@harbour.example?subject=Harbour%20Dance%20Festival",
+  );
 });
 
 test("offline, paying is disabled with a message", async () => {
