@@ -52,7 +52,7 @@ export function describeSection(section: Section): string {
       ? SECTION_KIND_NAMES[section.kind]
       : `${minSize}–${maxSize} performers`,
     timeLimitSeconds !== null &&
-      `${formatMinutesAndSeconds(timeLimitSeconds)} max`,
+      `${formatMinutesAndSeconds(timeLimitSeconds)}\u00A0max`,
   );
 }
 

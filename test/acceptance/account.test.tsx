@@ -2,13 +2,11 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { getRuntime } from "@/lib/runtime";
 import {
-  createEmailAddress,
   createPaidEntry,
   createPerformer,
   createPublishedCompetition,
   createSection,
   createUser,
-  waitForEmailCode,
 } from "../support/factories";
 import {
   enterText,
@@ -18,7 +16,7 @@ import {
   setUpServer,
   type TestAdapters,
 } from "./support/app";
-import { expireSessionAndSignIn } from "./support/session";
+import { expireSessionAndSignIn, signUp } from "./support/session";
 
 const server = setUpServer();
 
@@ -128,10 +126,7 @@ test("the next user of the phone sees nothing of the last", async () => {
   await screen.findByText("Sign out of this phone?");
   await pressControl("Sign out");
   await pressControl("Sign in");
-  const nextEmail = createEmailAddress();
-  await enterText("Email", nextEmail);
-  await pressControl("Email me a code");
-  await enterText("6-digit code", await waitForEmailCode(server, nextEmail));
+  await signUp(server);
   await screen.findByText("Who’s performing?");
   await openTab("My Comps");
 

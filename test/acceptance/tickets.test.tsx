@@ -1,14 +1,9 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { AppState, type AppStateStatus } from "react-native";
 import { getRuntime } from "@/lib/runtime";
-import {
-  createEmailAddress,
-  createUser,
-  waitForEmailCode,
-} from "../support/factories";
+import { createUser } from "../support/factories";
 import { buyTickets, createTicketSale, holdTickets } from "../support/tickets";
 import {
-  enterText,
   launchApp,
   openTab,
   pressControl,
@@ -16,6 +11,7 @@ import {
   setUpServer,
 } from "./support/app";
 import { setAirplaneMode } from "./support/network";
+import { signUp } from "./support/session";
 import { payByCard } from "./support/wizard";
 
 const server = setUpServer();
@@ -115,15 +111,12 @@ test("two tickets paid by card are listed in Tickets", async () => {
 
 test("a guest chooses tickets first, and keeps them through Sign In", async () => {
   const { competitionId } = await createTicketSale(server);
-  const email = createEmailAddress();
   await launchApp(server, { url: `/c/${competitionId}` });
   await pressControl("Tickets");
   await pressControl("Add one Adult day pass");
 
   await pressControl("Choose how to pay");
-  await enterText("Email", email);
-  await pressControl("Email me a code");
-  await enterText("6-digit code", await waitForEmailCode(server, email));
+  await signUp(server);
 
   expect(
     await screen.findByRole("button", { name: "Pay $15.00" }),

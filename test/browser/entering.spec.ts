@@ -1,12 +1,10 @@
 import { arrangeFamily, createHeldOrder, DUO } from "../support/entering";
 import {
-  createEmailAddress,
   createPublishedCompetition,
   createSection,
-  waitForEmailCode,
 } from "../support/factories";
 import { expect, test } from "./support/fixtures";
-import { addPerformer, clickControl, fillCard } from "./support/wizard";
+import { addPerformer, clickControl, fillCard, signUp } from "./support/wizard";
 
 async function enterTitle(page, title: string) {
   await page.getByLabel("Performance title").pressSequentially(title);
@@ -24,16 +22,11 @@ test("a guest signs in, enters two performers in three sections, pays and finds 
   await createSection(server, competition.id);
   await createSection(server, competition.id, { name: "Tap Solo" });
   await createSection(server, competition.id, { ...DUO, feeMinor: 3600 });
-  const email = createEmailAddress();
   await openApp();
 
   await clickControl(page, /^Tasman Dance Awards/);
   await clickControl(page, "Enter");
-  await page.getByLabel("Email", { exact: true }).fill(email);
-  await clickControl(page, "Email me a code");
-  await page
-    .getByLabel("6-digit code")
-    .fill(await waitForEmailCode(server, email));
+  await signUp(page, server);
 
   await clickControl(page, /^Jazz Duo/);
   await addPerformer(page, "Mia Tane");

@@ -37,9 +37,6 @@ test("guest", async ({ page, openApp }) => {
   await openApp("/account");
   await expect(page.getByText("Browsing as a guest")).toBeVisible();
   await captureState(page, "account/guest");
-
-  await page.getByText(/^Sidestage \d/).scrollIntoViewIfNeeded();
-  await captureState(page, "account/guest-settings");
 });
 
 test("empty", async ({ page, server, openApp }) => {

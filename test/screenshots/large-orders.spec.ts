@@ -4,6 +4,7 @@ import {
   clickControl,
   continueThrough,
   fillCard,
+  signUp,
 } from "../browser/support/wizard";
 import {
   createExtra,
@@ -13,11 +14,9 @@ import {
   UK_COMPETITION,
 } from "../support/entering";
 import {
-  createEmailAddress,
   createPublishedCompetition,
   createSection,
   createUser,
-  waitForEmailCode,
 } from "../support/factories";
 import { captureOnText } from "./support/capture";
 
@@ -40,15 +39,10 @@ test("a new parent pays for 17 entries by card", async ({
   for (const fields of listSeventeenSections().reverse())
     sections.push(await createSection(server, competition.id, fields));
   await createExtra(server, competition.id, FAMILY_FEE);
-  const email = createEmailAddress();
   await openApp();
   await clickControl(page, /^Harbour Dance Festival/);
   await clickControl(page, "Enter");
-  await page.getByLabel("Email", { exact: true }).fill(email);
-  await clickControl(page, "Email me a code");
-  await page
-    .getByLabel("6-digit code")
-    .fill(await waitForEmailCode(server, email));
+  await signUp(page, server);
 
   await clickControl(page, /^Open Group/);
   await captureOnText(

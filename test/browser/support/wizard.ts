@@ -1,5 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 import { TEST_CARD_NUMBERS } from "../../../dev/fake-card-tokenizer";
+import { createEmailAddress, waitForEmailCode } from "../../support/factories";
 
 export function clickControl(
   page: Page,
@@ -31,4 +32,14 @@ export async function addPerformer(page: Page, name: string) {
   await page.getByLabel("Full name").pressSequentially(name);
   await clickControl(page, "Save performer");
   await expect(page.getByLabel("Full name")).toBeHidden();
+}
+
+/** Creates an account on the open Sign In screen. */
+export async function signUp(page: Page, server: { url: string }) {
+  const email = createEmailAddress();
+  await page.getByLabel("Email", { exact: true }).fill(email);
+  await clickControl(page, "Email me a code");
+  await page
+    .getByLabel("6-digit code")
+    .fill(await waitForEmailCode(server, email));
 }
