@@ -14,6 +14,13 @@ export interface ScheduleRow {
 /** Consecutive items of one stage that share a card: a section, a run of rehearsals, or a break. */
 type Block = Group<ScheduleItem>;
 
+interface Card {
+  block: Block;
+  allRows: ScheduleRow[];
+}
+
+const cardsByStageDay = new WeakMap<StageDay, Card[]>();
+
 function getBlockKey({ id, kind, sectionId }: ScheduleItem): string | null {
   if (kind === "break") return id;
   return kind === "rehearsal" ? kind : sectionId;
@@ -29,22 +36,37 @@ function splitIntoBlocks({ items }: StageDay): Block[] {
   return blocks;
 }
 
+/** Kept per stage day, so that a change of filters builds rows only for the blocks that it cuts. */
+function getCards(stageDay: StageDay): Card[] {
+  const cards =
+    cardsByStageDay.get(stageDay) ??
+    splitIntoBlocks(stageDay).map((block) => ({
+      block,
+      allRows: buildBlockRows(block, block),
+    }));
+  cardsByStageDay.set(stageDay, cards);
+  return cards;
+}
+
 /** Stages interleave by block, not by item, so that a section stays in one piece. */
 export function buildRows(
   stageDays: StageDay[],
   isIncluded: (item: ScheduleItem) => boolean,
 ): ScheduleRow[] {
   return stageDays
-    .flatMap(splitIntoBlocks)
-    .flatMap((block) => {
+    .flatMap(getCards)
+    .flatMap(({ block, allRows }) => {
       const includedItems = block.filter(isIncluded);
       const [firstItem] = includedItems;
-      return firstItem ? { block, includedItems, firstItem } : [];
+      if (!firstItem) return [];
+      const isWhole = includedItems.length === block.length;
+      return {
+        firstItem,
+        rows: isWhole ? allRows : buildBlockRows(block, includedItems),
+      };
     })
     .sort((one, other) => compareRunningOrder(one.firstItem, other.firstItem))
-    .flatMap(({ block, includedItems }) =>
-      buildBlockRows(block, includedItems),
-    );
+    .flatMap(({ rows }) => rows);
 }
 
 function buildBlockRows(
