@@ -12,7 +12,6 @@ import QueryBoundary from "@/components/ui/QueryBoundary";
 import Screen from "@/components/ui/Screen";
 import ScrollContent from "@/components/ui/ScrollContent";
 import Text from "@/components/ui/Text";
-import { useIsOnline } from "@/lib/api/connectivity";
 import type { Schemas } from "@/lib/api/types";
 import { useInboxActions, useMessage } from "@/lib/inbox/queries";
 import { getSubjectLink } from "@/lib/inbox/subject-link";
@@ -80,16 +79,13 @@ function MessageActions({ message }: { message: Message }): ReactElement {
 
 function MessageContent({ message }: { message: Message }): ReactElement {
   const { setRead } = useInboxActions();
-  const isOnline = useIsOnline();
   const { icon, tone, label } = MESSAGE_TYPE_APPEARANCE[message.type];
   const link = getSubjectLink(message);
 
   const markRead = useEffectEvent(() => {
     if (!message.read) setRead(message, true);
   });
-  useEffect(() => {
-    if (isOnline) markRead();
-  }, [isOnline]);
+  useEffect(() => markRead(), []);
 
   return (
     <>

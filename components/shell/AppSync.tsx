@@ -1,6 +1,8 @@
+import { useChangeQueue } from "@/lib/api/change-queue";
 import { useDeviceStateSync, useSocketSync } from "@/lib/api/connectivity";
-import { useFavouriteSync } from "@/lib/favourites/sync";
+import { favouriteQueue } from "@/lib/favourites/queue";
 import { useFileCleanup } from "@/lib/files/cleanup";
+import { inboxQueue } from "@/lib/inbox/queue";
 import { useNotificationSync } from "@/lib/notifications/sync";
 import { useOfflinePrefetch } from "@/lib/offline-prefetch";
 import { useScheduleSync } from "@/lib/schedule/sync";
@@ -11,7 +13,8 @@ export default function AppSync(): null {
   useDeviceStateSync();
   useSocketSync();
   useSignInOnExpiry();
-  useFavouriteSync();
+  useChangeQueue(favouriteQueue);
+  useChangeQueue(inboxQueue);
   useScheduleSync();
   useNotificationSync();
   useOfflinePrefetch();

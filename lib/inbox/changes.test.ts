@@ -1,4 +1,4 @@
-import { applyInboxChange } from "./changes";
+import { applyChangeToPages, applyInboxChange, joinPages } from "./changes";
 
 const NEWER = { id: "3", read: false };
 const OLDER = { id: "1", read: true };
@@ -28,4 +28,26 @@ test("ignores a restoration that the inbox already reflects", () => {
   expect(applyInboxChange(INBOX, { kind: "restore", message: MIDDLE })).toEqual(
     INBOX,
   );
+});
+
+describe("a change to a message on the second page", () => {
+  const data = {
+    pageParams: [null, "3"],
+    pages: [
+      { items: [NEWER], unreadCount: 7, nextCursor: "3" },
+      { items: [MIDDLE, OLDER], unreadCount: 7, nextCursor: "1" },
+    ],
+  };
+  const change = { kind: "delete", message: MIDDLE };
+
+  test("shows in the joined inbox", () => {
+    expect(joinPages(applyChangeToPages(data, change))).toEqual({
+      messages: [NEWER, OLDER],
+      unreadCount: 6,
+    });
+  });
+
+  test("keeps the cursor of the next page", () => {
+    expect(applyChangeToPages(data, change).pages.at(-1).nextCursor).toBe("1");
+  });
 });

@@ -1,6 +1,9 @@
+import type { InfiniteData } from "@tanstack/react-query";
 import type { Schemas } from "@/lib/api/types";
 
 type Message = Schemas["Message"];
+
+export type InboxPages = InfiniteData<Schemas["MessagePage"]>;
 
 export interface Inbox {
   /** The loaded pages, newest first. Ids increase with time. */
@@ -15,6 +18,13 @@ export type InboxChange =
   | { kind: "restore"; message: Message }
   /** Covers `message` and every older one. */
   | { kind: "readThrough"; message: Message };
+
+export function joinPages({ pages }: InboxPages): Inbox {
+  return {
+    messages: pages.flatMap((page) => page.items),
+    unreadCount: pages[0]?.unreadCount ?? 0,
+  };
+}
 
 function countUnread(messages: Message[]): number {
   return messages.filter((message) => !message.read).length;
@@ -50,4 +60,20 @@ export function applyInboxChange(inbox: Inbox, change: InboxChange): Inbox {
       ? 0
       : inbox.unreadCount - countUnread(inbox.messages);
   return { messages, unreadCount: unloadedUnreadCount + countUnread(messages) };
+}
+
+/** Moves every message to the first page. The others keep their cursors, for the next fetch. */
+export function applyChangeToPages(
+  data: InboxPages,
+  change: InboxChange,
+): InboxPages {
+  const { messages, unreadCount } = applyInboxChange(joinPages(data), change);
+  return {
+    ...data,
+    pages: data.pages.map((page, index) => ({
+      ...page,
+      items: index === 0 ? messages : [],
+      unreadCount,
+    })),
+  };
 }

@@ -1,29 +1,28 @@
 import {
   useInfiniteQuery,
-  useMutation,
-  useMutationState,
   useQuery,
-  useQueryClient,
-  type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { useAtomValue, useSetAtom } from "jotai";
 import { useMemo } from "react";
 import { readResponse, type Api } from "@/lib/api/client";
-import { describeError } from "@/lib/api/error-messages";
 import { BACKGROUND_FETCH_OPTIONS } from "@/lib/api/query-client";
 import type { Schemas } from "@/lib/api/types";
 import { useApi, type Runtime } from "@/lib/runtime";
 import { useIsSignedIn } from "@/lib/session/hooks";
 import { useShowToast } from "@/lib/toast";
-import { applyInboxChange, type Inbox, type InboxChange } from "./changes";
+import {
+  applyInboxChange,
+  joinPages,
+  type Inbox,
+  type InboxChange,
+} from "./changes";
+import { INBOX_QUERY_KEY, inboxQueue, MESSAGES_QUERY_KEY } from "./queue";
 
 type Message = Schemas["Message"];
 type MessagePage = Schemas["MessagePage"];
-
-const MESSAGES_QUERY_KEY = ["user", "messages"] as const;
-const INBOX_MUTATION_KEY = ["inbox"];
 
 interface InboxResult {
   query: UseInfiniteQueryResult<Inbox>;
@@ -37,13 +36,6 @@ interface InboxActions {
   deleteMessage(message: Message): void;
 }
 
-function joinPages({ pages }: InfiniteData<MessagePage>): Inbox {
-  return {
-    messages: pages.flatMap((page) => page.items),
-    unreadCount: pages[0]?.unreadCount ?? 0,
-  };
-}
-
 function createInboxQuery(api: Api): {
   queryKey: QueryKey;
   queryFn(context: { pageParam: string | null }): Promise<MessagePage>;
@@ -51,7 +43,7 @@ function createInboxQuery(api: Api): {
   getNextPageParam(page: MessagePage): string | undefined;
 } {
   return {
-    queryKey: [...MESSAGES_QUERY_KEY, "list"],
+    queryKey: INBOX_QUERY_KEY,
     queryFn: ({ pageParam }) =>
       readResponse(
         api.GET("/messages", {
@@ -78,10 +70,7 @@ export function useInbox(): InboxResult {
     select: joinPages,
     enabled: useIsSignedIn(),
   });
-  const pendingChanges = useMutationState({
-    filters: { mutationKey: INBOX_MUTATION_KEY, status: "pending" },
-    select: (mutation) => mutation.state.variables as InboxChange,
-  });
+  const pendingChanges = useAtomValue(inboxQueue.pendingChangesAtom);
   const inbox = useMemo(
     () => query.data && pendingChanges.reduce(applyInboxChange, query.data),
     [query.data, pendingChanges],
@@ -113,51 +102,27 @@ export function useMessage(id: string): {
   return { query, message: listedMessage ?? query.data };
 }
 
-function sendInboxChange(api: Api, change: InboxChange): Promise<unknown> {
-  const params = { path: { id: change.message.id } };
-  switch (change.kind) {
-    case "setRead":
-      return readResponse(
-        api.PATCH("/messages/{id}", { params, body: { read: change.read } }),
-      );
-    case "readThrough":
-      return readResponse(
-        api.POST("/messages/read", {
-          body: { newestMessageId: change.message.id },
-        }),
-      );
-    case "delete":
-      return readResponse(api.DELETE("/messages/{id}", { params }));
-    case "restore":
-      return readResponse(api.POST("/messages/{id}/restoration", { params }));
-  }
-}
-
+/** Each change shows at once, and is sent when the network allows. */
 export function useInboxActions(): InboxActions {
-  const api = useApi();
-  const queryClient = useQueryClient();
+  const setPendingChanges = useSetAtom(inboxQueue.pendingChangesAtom);
   const showToast = useShowToast();
-  const { mutate } = useMutation({
-    mutationKey: INBOX_MUTATION_KEY,
-    // A scope runs its mutations in order, so Undo cannot overtake its deletion.
-    scope: { id: "inbox" },
-    mutationFn: (change: InboxChange) => sendInboxChange(api, change),
-    // The change stays pending, and so on screen, until the refetch includes it.
-    onSuccess: () =>
-      queryClient.invalidateQueries({ queryKey: MESSAGES_QUERY_KEY }),
-    onError: (error) => showToast({ message: describeError(error) }),
-  });
+
+  function enqueueChange(change: InboxChange): void {
+    setPendingChanges((changes) => [...changes, change]);
+  }
 
   return {
-    setRead: (message, read) => mutate({ kind: "setRead", message, read }),
-    markReadThrough: (message) => mutate({ kind: "readThrough", message }),
+    setRead: (message, read) =>
+      enqueueChange({ kind: "setRead", message, read }),
+    markReadThrough: (message) =>
+      enqueueChange({ kind: "readThrough", message }),
     deleteMessage(message) {
-      mutate({ kind: "delete", message });
+      enqueueChange({ kind: "delete", message });
       showToast({
         message: "Message deleted",
         action: {
           label: "Undo",
-          onPress: () => mutate({ kind: "restore", message }),
+          onPress: () => enqueueChange({ kind: "restore", message }),
         },
       });
     },

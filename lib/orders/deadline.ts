@@ -23,10 +23,10 @@ export function useSecondsUntil(deadline: string): number {
   return Math.max(0, remainingSeconds);
 }
 
-/** `31 hours` or `1 hour`, rounded down, and `59:30` within the last hour. */
+/** `31 hours` or `1 hour`, and `59:30` within the last hour, each rounded down. */
 export function formatTimeLeft(seconds: number): string {
   const hourCount = Math.floor(seconds / 3600);
   return hourCount > 0
     ? formatCount(hourCount, "hour")
-    : formatMinutesAndSeconds(seconds);
+    : formatMinutesAndSeconds(Math.floor(seconds));
 }
