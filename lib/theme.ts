@@ -31,6 +31,7 @@ const lightColors = {
   danger: "#c22636",
   dangerTint: "#fdebed",
   calendarCap: "#171b22",
+  toast: "#182334",
   backdrop: "rgba(13, 19, 29, 0.6)",
 };
 
@@ -57,6 +58,8 @@ const darkColors: Colors = {
   danger: "#ff8f9a",
   dangerTint: "#401a20",
   calendarCap: "#2f3f57",
+  // The usual inverse colour would light up an auditorium.
+  toast: "#3a4d6b",
   backdrop: "rgba(0, 0, 0, 0.7)",
 };
 

@@ -11,7 +11,7 @@ import {
   type CardFormErrors,
   type CardFormValues,
 } from "@/lib/orders/card-form";
-import { spacing } from "@/lib/theme";
+import { MAX_FIXED_TEXT_SCALE, spacing } from "@/lib/theme";
 
 interface CardFieldsProps {
   values: CardFormValues;
@@ -45,6 +45,7 @@ export default function CardFields({
         leading={<Icon name="card" color="muted" />}
         inputMode="numeric"
         autoComplete="cc-number"
+        maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
       />
       <View style={[styles.fields, !isLargeText && styles.row]}>
         <View style={fieldStyle}>

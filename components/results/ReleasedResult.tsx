@@ -29,7 +29,7 @@ export default function ReleasedResult({
       {reportVersion > 1 && (
         <Notice
           icon="history"
-          message={`The host updated this result. You’re seeing version ${reportVersion}, the latest.`}
+          message={`The host updated this result. You’re seeing version ${reportVersion}.`}
         />
       )}
       {awards.length > 0 && (

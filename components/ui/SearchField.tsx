@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { MAX_FIXED_TEXT_SCALE } from "@/lib/theme";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
 import TextField from "./TextField";
@@ -27,6 +28,7 @@ export default function SearchField({
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      maxFontSizeMultiplier={MAX_FIXED_TEXT_SCALE}
       leading={<Icon name="search" color="muted" />}
       trailing={
         value !== "" && (

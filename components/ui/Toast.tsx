@@ -57,12 +57,12 @@ export default function Toast(): ReactElement | null {
       testID="toast"
       style={[styles.toast, !toast.action && styles.passive, position]}
     >
-      <Text variant="label" color="background" style={styles.message}>
+      <Text variant="label" color="white" style={styles.message}>
         {toast.message}
       </Text>
       {toast.action && (
         <Touchable onPress={runAction} style={styles.action}>
-          <Text variant="bodyStrong" color="accentTint">
+          <Text variant="bodyStrong" color="onHighlightMuted">
             {toast.action.label}
           </Text>
         </Touchable>
@@ -79,7 +79,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     borderRadius: radii.control,
-    backgroundColor: colors.text,
+    backgroundColor: colors.toast,
     boxShadow: "0 6px 20px rgba(0, 0, 0, 0.25)",
   },
   passive: { pointerEvents: "none" },

@@ -1,7 +1,7 @@
 import { BACKGROUND_FETCH_OPTIONS } from "@/lib/api/query-client";
 import { refreshInbox } from "@/lib/inbox/queries";
 import { updateReminders } from "@/lib/reminders/update";
-import { refreshResults } from "@/lib/results/sync";
+import { prefetchReleasedResults } from "@/lib/results/sync";
 import type { Runtime } from "@/lib/runtime";
 import { refreshSchedules } from "@/lib/schedule/sync";
 import {
@@ -39,6 +39,6 @@ export async function runBackgroundSync(runtime: Runtime): Promise<void> {
   await updateReminders(runtime, true);
 
   // Last, because the system can end the task at any time, and reminders matter more.
-  await refreshResults(runtime);
+  await prefetchReleasedResults(runtime);
   runtime.flushQueries();
 }

@@ -1,5 +1,5 @@
 import { createSignedInRuntime } from "@/test/support/runtime";
-import { refreshResults } from "./sync";
+import { prefetchReleasedResults } from "./sync";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -31,7 +31,7 @@ test("only a result whose cached reportVersion differs is requested", async () =
     });
   }
 
-  await refreshResults(runtime);
+  await prefetchReleasedResults(runtime);
 
   expect(requestedEntryIds).toEqual(["tap"]);
 });
@@ -41,7 +41,7 @@ test("a failed request leaves the remaining results to the next sync", async () 
     failingEntryId: "jazz",
   });
 
-  await refreshResults(runtime);
+  await prefetchReleasedResults(runtime);
 
   expect(requestedEntryIds).toEqual(["jazz"]);
 });
@@ -49,7 +49,7 @@ test("a failed request leaves the remaining results to the next sync", async () 
 test("a new result also caches its competition's placings", async () => {
   const { runtime } = arrangeResults();
 
-  await refreshResults(runtime);
+  await prefetchReleasedResults(runtime);
 
   expect(
     runtime.queryClient.getQueryData(["public", "placings", "harbour"]),

@@ -24,7 +24,7 @@ export function useResultSync(): void {
 }
 
 /** Does the same for a closed app. */
-export async function refreshResults(runtime: Runtime): Promise<void> {
+export async function prefetchReleasedResults(runtime: Runtime): Promise<void> {
   await runtime.queryClient.prefetchQuery({
     ...createResultSummariesQuery(runtime.api),
     ...BACKGROUND_FETCH_OPTIONS,
