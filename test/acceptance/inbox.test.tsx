@@ -90,6 +90,22 @@ test("a message that is opened offline counts as read", async () => {
   expect(await screen.findByRole("tab", { name: "Inbox" })).toBeOnTheScreen();
 });
 
+test("a queued change that the server refuses does not hold up the next", async () => {
+  const { user, message, sendHostMessage } = await launchInbox();
+  const newerMessage = await sendHostMessage("Doors");
+  await screen.findByText("2 unread");
+  setAirplaneMode(true);
+  swipeMessage(message, 150);
+  await screen.findByText("1 unread");
+  swipeMessage(newerMessage, 150);
+  await screen.findByText("All caught up");
+  await user.client.delete(`/messages/${message.id}`);
+
+  setAirplaneMode(false);
+
+  await waitForStoredInbox(user, { items: [{ title: "Doors", read: true }] });
+});
+
 describe("push", () => {
   test("is raised for a message that arrives while the app is open, and for no earlier one", async () => {
     const { adapters, sendHostMessage } = await launchInbox();

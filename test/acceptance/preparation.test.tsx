@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import {
   createEmailAddress,
+  getDateInDays,
   waitForEmailCode,
   waitForMailMatch,
 } from "../support/factories";
@@ -108,6 +109,20 @@ test("an answer that is typed but not saved survives closing its sheet", async (
   await pressControl("Save");
 
   expect(await screen.findByText("1 of 1 answered")).toBeOnTheScreen();
+});
+
+test("once the competition has started, an open question is offered without the title", async () => {
+  await openEntry({
+    competition: { startDate: getDateInDays(-1), endDate: getDateInDays(2) },
+    section: {
+      questions: [{ id: "props", text: "Any props?", required: true }],
+    },
+  });
+
+  await pressControl(/^Host questions/);
+
+  await screen.findByLabelText("Any props?");
+  expect(screen.queryByDisplayValue("River Song")).toBeNull();
 });
 
 test("a refused replacement gives the reason and keeps the stored track", async () => {

@@ -143,3 +143,22 @@ test("a radius in miles is saved in kilometres", async ({
     .poll(async () => (await user.client.get("/alert-area")).area?.radiusKm)
     .toBe(160.9);
 });
+
+test("a second tap on the Inbox tab scrolls to the top", async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const { user, sendHostMessage } = await createEntrant(server);
+  for (let index = 1; index <= 12; index++)
+    await sendHostMessage(`Notice ${index}`);
+  await openApp("/inbox", user);
+  const newestRow = page.getByRole("button", { name: /Notice 12/ });
+  await newestRow.hover();
+  await page.mouse.wheel(0, 400);
+  await expect(newestRow).not.toBeInViewport();
+
+  await page.getByRole("tab", { name: /Inbox/ }).click();
+
+  await expect(newestRow).toBeInViewport();
+});
